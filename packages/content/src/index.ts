@@ -1,0 +1,10 @@
+export * from "./brushDrills.ts";
+export * from "./colorRounds.ts";
+export * from "./designs.ts";
+export * from "./mistakeTasks.ts";
+export * from "./prepCases.ts";
+export * from "./progress.ts";
+export type { ChoiceOption, ChoiceTask, NailShape, SkinTone } from "./schemas/common.ts";
+export * from "./shapeTasks.ts";
+export * from "./tasks.ts";
+export * from "./tips.ts";

@@ -1,0 +1,19 @@
+import { z } from "zod";
+import { idSchema, textSchema } from "./common.ts";
+
+export const articleSchema = z.strictObject({
+  id: idSchema,
+  category: z.enum([
+    "filesAndBits",
+    "curingAndLifting",
+    "shapesAndFiling",
+    "prep",
+    "color",
+    "firstClients",
+  ]),
+  title: textSchema,
+  bodyMarkdown: textSchema,
+  isSafety: z.boolean(),
+});
+
+export type Article = z.infer<typeof articleSchema>;

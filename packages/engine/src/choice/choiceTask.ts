@@ -1,0 +1,13 @@
+import type { ChoiceTask } from "@halfmoon/content";
+
+export function calculateChoiceScore(task: ChoiceTask, optionId: string): number {
+  return optionId === task.correctId ? 100 : 0;
+}
+
+/** Returns a Fisher–Yates shuffle of `items`. `getRandom` returns values in [0, 1). */
+export function shuffleItems<Item>(items: readonly Item[], getRandom: () => number): Item[] {
+  const remainingItems = [...items];
+  return items.flatMap(() =>
+    remainingItems.splice(Math.floor(getRandom() * remainingItems.length), 1),
+  );
+}
