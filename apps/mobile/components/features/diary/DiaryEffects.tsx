@@ -1,0 +1,3 @@
+export function DiaryEffects(): null {
+  return null;
+}

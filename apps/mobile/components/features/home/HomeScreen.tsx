@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { QueryContent } from "@/components/layout/QueryContent";
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { IconButton } from "@/components/ui/IconButton";
+import { useStarterSet } from "@/state/profile";
+import { useProgress } from "@/state/progress";
+import { combineQueries } from "@/state/queryClient";
+import { useSession } from "@/state/session";
+import { useLastClockReading, useToday } from "@/state/today";
+import { LevelCard } from "./LevelCard";
+import { SessionCard } from "./SessionCard";
+
+function getGreeting(hour: number): string {
+  if (hour < 5 || hour >= 18) return "Good evening";
+  return hour < 12 ? "Good morning" : "Good afternoon";
+}
+
+export function HomeScreen(): ReactNode {
+  const greeting = getGreeting(useLastClockReading().getHours());
+  const query = combineQueries({
+    progress: useProgress(),
+    sessionDetails: useSession(useToday()),
+    starterSet: useStarterSet(),
+  });
+  const actions = (
+    <>
+      <IconButton icon="images-outline" label="Diary" onPress={() => router.push("/diary")} />
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => router.push("/settings")}
+      />
+    </>
+  );
+  return (
+    <Screen isTab header={<TabHeader title={greeting} actions={actions} />}>
+      <QueryContent query={query}>
+        {({ progress, sessionDetails }) => (
+          <>
+            <LevelCard progress={progress} />
+            <SessionCard details={sessionDetails} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

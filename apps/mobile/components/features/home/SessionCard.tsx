@@ -1,0 +1,97 @@
+import { findTask } from "@halfmoon/content";
+import {
+  calculateSessionXp,
+  estimateMinutes,
+  getPendingTasks,
+  type PlannedTask,
+  pickRefresher,
+} from "@halfmoon/engine";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Divider } from "@/components/ui/Divider";
+import { formatCount } from "@/components/ui/formatCount";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import type { SessionDetails } from "@/state/session";
+import { allTaskRefs, useTaskRecords } from "@/state/taskRecords";
+import { AreaTile } from "../task/AreaTile";
+import { ScoreLabel } from "../task/ScoreLabel";
+import { describePlanReason } from "./describePlanReason";
+
+const BUTTON_LABELS = { pending: "Start", inProgress: "Continue", done: "See summary" } as const;
+
+function getHeadline({ session, attempts }: SessionDetails): string {
+  if (session.status === "done")
+    return `Done for today, +${calculateSessionXp(session, attempts)} XP`;
+  const pendingTasks = getPendingTasks(session, attempts);
+  const taskCount = formatCount(pendingTasks.length, "task");
+  const estimate = formatCount(estimateMinutes(pendingTasks), "minute");
+  return `${taskCount}${session.status === "inProgress" ? " left" : ""}, about ${estimate}`;
+}
+
+function PlannedTaskRow({
+  plannedTask,
+  details,
+}: {
+  plannedTask: PlannedTask;
+  details: SessionDetails;
+}): ReactNode {
+  const typedTask = findTask(plannedTask.id);
+  if (!typedTask) return null;
+  const attempt = details.attempts.find(({ taskId }) => taskId === plannedTask.id);
+  return (
+    <ListRow
+      leading={<AreaTile typedTask={typedTask} />}
+      title={typedTask.task.title}
+      subtitle={describePlanReason(plannedTask.reason, details.session.date)}
+      trailing={attempt && <ScoreLabel type={plannedTask.type} score={attempt.score} />}
+    />
+  );
+}
+
+function RefresherRow(): ReactNode {
+  const { data: taskRecords } = useTaskRecords();
+  const refresher = taskRecords && pickRefresher({ tasks: allTaskRefs, taskRecords });
+  const typedTask = refresher && findTask(refresher.id);
+  if (!typedTask) return null;
+  return (
+    <>
+      <Divider />
+      <ListRow
+        leading={<AreaTile typedTask={typedTask} />}
+        title={typedTask.task.title}
+        subtitle="Optional refresher"
+        onPress={() => router.push(`/task/${typedTask.task.id}`)}
+      />
+    </>
+  );
+}
+
+export function SessionCard({ details }: { details: SessionDetails }): ReactNode {
+  const { status, taskRefs } = details.session;
+  const isDone = status === "done";
+  return (
+    <Card>
+      <View>
+        <Text variant="eyebrow" color={isDone ? "success" : "accent"}>
+          Today’s session
+        </Text>
+        <Text variant="heading" role="heading">
+          {getHeadline(details)}
+        </Text>
+        {taskRefs.map((plannedTask) => (
+          <PlannedTaskRow key={plannedTask.id} plannedTask={plannedTask} details={details} />
+        ))}
+        {isDone && <RefresherRow />}
+      </View>
+      <Button
+        variant={isDone ? "secondary" : "primary"}
+        label={BUTTON_LABELS[status]}
+        onPress={() => router.push("/session")}
+      />
+    </Card>
+  );
+}

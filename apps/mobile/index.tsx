@@ -1,0 +1,12 @@
+import { registerRootComponent } from "expo";
+import type { ReactNode } from "react";
+import { App } from "./App";
+import { createDeviceServices } from "./services/deviceServices";
+
+const services = createDeviceServices();
+
+function DeviceApp(): ReactNode {
+  return <App services={services} />;
+}
+
+registerRootComponent(DeviceApp);

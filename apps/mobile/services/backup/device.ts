@@ -1,0 +1,5 @@
+import type { BackupServices } from ".";
+
+export function createDeviceBackupServices(): BackupServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from ".";
+
+export function createDeviceReminderServices(): ReminderServices {
+  return {};
+}

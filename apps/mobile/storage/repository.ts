@@ -1,0 +1,54 @@
+import { type Database, runInTransaction } from "./database";
+import { migrateDatabase } from "./migrate";
+import { MIGRATIONS } from "./schema";
+import { createTables, type Tables } from "./tables";
+
+export type TableOperation<Result> = (tables: Tables) => Promise<Result>;
+
+/**
+ * The only access to user data. Operations run one at a time on one connection, so an operation
+ * must not call the repository again: it would wait for itself.
+ */
+export interface Repository {
+  read<Result>(operation: TableOperation<Result>): Promise<Result>;
+  /** Runs `operation` in one transaction. */
+  write<Result>(operation: TableOperation<Result>): Promise<Result>;
+  /** Rebuilds the database file without its free pages. */
+  compact(): Promise<void>;
+}
+
+export function createRepository(openDatabase: () => Promise<Database>): Repository {
+  let connection: Database | undefined;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  async function runConnected<Result>(
+    operation: (database: Database) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      if (!connection) {
+        connection = await openDatabase();
+        await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+        await migrateDatabase(connection, MIGRATIONS);
+      }
+      return await operation(connection);
+    } catch (error) {
+      // The native handle may have been released, so the next operation opens a new connection.
+      await Promise.allSettled([connection?.closeAsync()]);
+      connection = undefined;
+      throw error;
+    }
+  }
+
+  function enqueue<Result>(operation: (database: Database) => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(() => runConnected(operation));
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
+
+  return {
+    read: (operation) => enqueue((database) => operation(createTables(database))),
+    write: (operation) =>
+      enqueue((database) => runInTransaction(database, () => operation(createTables(database)))),
+    compact: () => enqueue((database) => database.execAsync("VACUUM")),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Database } from "../database";
+
+export class SnapshotTable {
+  constructor(readonly database: Database) {}
+}

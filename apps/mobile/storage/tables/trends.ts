@@ -1,0 +1,5 @@
+import type { Database } from "../database";
+
+export class TrendTable {
+  constructor(readonly database: Database) {}
+}

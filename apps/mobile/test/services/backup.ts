@@ -1,0 +1,3 @@
+export function createBackupTestServices(_switches, _photoServices) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPhotoTestServices(_switches) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createReminderTestServices(_switches) {
+  return {};
+}

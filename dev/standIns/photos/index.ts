@@ -1,0 +1,7 @@
+import type { PhotoServices } from "@/services/photos";
+
+import type { Switches } from "../../switches";
+
+export function createPhotoStandIns(_switches: Switches): PhotoServices {
+  return {};
+}
