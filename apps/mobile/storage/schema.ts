@@ -64,5 +64,15 @@ export const MIGRATIONS: readonly string[] = [
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
   );
+  CREATE INDEX diary_entries_by_date ON diary_entries (created_at, id);
+  CREATE INDEX diary_entries_by_design ON diary_entries (design_id, created_at, id);
+  CREATE TABLE diary_drafts (
+    id TEXT PRIMARY KEY,
+    before_uri TEXT,
+    after_uri TEXT,
+    note TEXT NOT NULL,
+    design_id TEXT,
+    pending_slot TEXT
+  );
   `,
 ];
