@@ -12,8 +12,11 @@ export const articleSchema = z.strictObject({
     "firstClients",
   ]),
   title: textSchema,
+  /** One sentence, shown under the title. */
+  summary: textSchema,
   bodyMarkdown: textSchema,
   isSafety: z.boolean(),
 });
 
 export type Article = z.infer<typeof articleSchema>;
+export type ArticleCategory = Article["category"];
