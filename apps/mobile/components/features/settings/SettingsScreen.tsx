@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { QueryContent } from "@/components/layout/QueryContent";
+import { Screen } from "@/components/layout/Screen";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { IconTile } from "@/components/ui/Tile";
+import { useProfile } from "@/state/profile";
+import { AppearanceCard } from "./AppearanceCard";
+import { ProfileCard } from "./ProfileCard";
+import { ReminderCard } from "./ReminderCard";
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen header={<StackHeader title="Settings" />}>
+      <QueryContent query={useProfile()}>
+        {(profile) =>
+          profile && (
+            <>
+              <ProfileCard profile={profile} />
+              <ReminderCard profile={profile} />
+              <SectionHeader title="Appearance" />
+              <AppearanceCard profile={profile} />
+              <Card variant="list">
+                <ListRow
+                  title="About Halfmoon"
+                  subtitle="Safety, privacy and version"
+                  leading={<IconTile icon="information-circle-outline" tone="info" />}
+                  onPress={() => router.push("/about")}
+                />
+              </Card>
+            </>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
