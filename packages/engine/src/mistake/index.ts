@@ -1,1 +1,2 @@
-export {};
+export * from "./mistakeScore.ts";
+export * from "./nailProfile.ts";
