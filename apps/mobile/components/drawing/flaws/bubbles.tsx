@@ -1,0 +1,51 @@
+import { getShapeGeometry } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { Circle, Defs, G } from "react-native-svg";
+import { CenterGradient, useDefinition } from "../gradients";
+import { Nail, NailFill } from "../Nail";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
+
+const GEOMETRY = getShapeGeometry("softSquare");
+const BUBBLES = [
+  { x: 14, y: -133, radius: 5.4 },
+  { x: 29, y: -124, radius: 4.2 },
+  { x: 26, y: -142, radius: 3.2 },
+  { x: 11, y: -117, radius: 3.4 },
+  { x: 21, y: -111, radius: 2.2 },
+  { x: 1, y: -127, radius: 2.3 },
+  { x: 37, y: -135, radius: 2 },
+  { x: 10, y: -146, radius: 1.9 },
+  { x: 20, y: -122, radius: 1.5 },
+];
+
+function BubbledNail({ hasFlaw }: FlawNailProps): ReactNode {
+  const dome = useDefinition();
+  return (
+    <Nail geometry={GEOMETRY}>
+      <NailFill fill="#7fb2dc" />
+      {hasFlaw && (
+        <>
+          <Defs>
+            <CenterGradient
+              definition={dome}
+              stops={[
+                [0, "#9cc6e8"],
+                [0.7, "#b5d7f1"],
+                [1, "#4f86b6"],
+              ]}
+            />
+          </Defs>
+          {BUBBLES.map(({ x, y, radius }) => (
+            <G key={x} transform={`translate(${x} ${y}) scale(${radius})`}>
+              <Circle cx={0.16} cy={0.24} r={1.1} fill="#2f6596" fillOpacity={0.35} />
+              <Circle r={1} fill={dome.url} />
+              <Circle cx={-0.32} cy={-0.36} r={0.26} fill="#ffffff" />
+            </G>
+          ))}
+        </>
+      )}
+    </Nail>
+  );
+}
+
+export const bubbles = createTopViewDrawing(GEOMETRY, BubbledNail);

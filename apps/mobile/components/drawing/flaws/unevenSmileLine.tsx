@@ -1,0 +1,23 @@
+import { getShapeGeometry } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { Ellipse, Path } from "react-native-svg";
+import { Nail, NailFill } from "../Nail";
+import { SKIN_PALETTES } from "../skinTones";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
+
+const GEOMETRY = getShapeGeometry("softSquare", 175);
+const RIGHT_HALF = "M-60 -190H60V-104H51C44 -128 24 -139 0 -139";
+const EVEN_TIP = `${RIGHT_HALF}C-24 -139 -44 -128 -51 -104H-60Z`;
+const UNEVEN_TIP = `${RIGHT_HALF}C-8 -139 -14 -137 -19 -132C-23 -127 -22 -121 -28 -117C-33 -114 -35 -112 -36 -105C-37 -96 -43 -91 -51 -81H-60Z`;
+
+function FrenchNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
+  return (
+    <Nail geometry={GEOMETRY}>
+      <NailFill fill="#dba096" />
+      <Ellipse cy={2} rx={30} ry={26} fill={SKIN_PALETTES[skinTone].halfMoon} fillOpacity={0.3} />
+      <Path d={hasFlaw ? UNEVEN_TIP : EVEN_TIP} fill="#fffdfa" />
+    </Nail>
+  );
+}
+
+export const unevenSmileLine = createTopViewDrawing(GEOMETRY, FrenchNail);

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { radius, spacing } from "@/theme/tokens";
+import { createThemedStyles, useStyles } from "@/theme/useTheme";
+
+const LABEL = "Done right";
+
+interface DoneRightSwitchProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** Sits in the canvas's lower right corner, narrow enough to stay clear of the nail. */
+export function DoneRightSwitch({ isOn, onChange }: DoneRightSwitchProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const color = isOn ? "background" : "textPrimary";
+  return (
+    <Touchable
+      role="switch"
+      label={LABEL}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={[styles.control, isOn && styles.on]}
+    >
+      <Icon name={isOn ? "eye" : "eye-outline"} size={20} color={color} />
+      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.6}>
+        {LABEL}
+      </Text>
+    </Touchable>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  control: {
+    position: "absolute",
+    right: spacing.sm,
+    bottom: spacing.sm,
+    width: 78,
+    alignItems: "center",
+    padding: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  on: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
+}));
