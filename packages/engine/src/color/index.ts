@@ -1,1 +1,3 @@
-export {};
+export * from "./colorValue.ts";
+export * from "./paintersWheel.ts";
+export * from "./paintMixing.ts";

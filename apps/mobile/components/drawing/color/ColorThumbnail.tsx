@@ -1,0 +1,34 @@
+import type { ColorRound } from "@halfmoon/content";
+import { buildNailOutline, getShapeGeometry } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Path } from "react-native-svg";
+import { NEUTRAL_GROUND } from "@/theme/colors";
+import { Drawing, type ViewBox } from "../Drawing";
+
+const VIEW_BOX: ViewBox = { x: -215, y: -370, width: 430, height: 430 };
+const FAN_STEP_DEGREES = 23;
+
+/** A fan of swatch tips, one per option, so that none stands out as the answer. Fills its parent. */
+export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
+  const outline = buildNailOutline(getShapeGeometry(round.shape, 210));
+  const centerIndex = (round.options.length - 1) / 2;
+  return (
+    <Drawing viewBox={VIEW_BOX} style={styles.ground}>
+      {round.options.map(({ id, hex, palette }, index) => (
+        <Path
+          key={id}
+          d={outline}
+          transform={`rotate(${(index - centerIndex) * FAN_STEP_DEGREES}) translate(0 -70)`}
+          fill={hex ?? palette?.[1 + (index % (palette.length - 1))]}
+          stroke="#ffffff"
+          strokeWidth={7}
+        />
+      ))}
+    </Drawing>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { position: "absolute", inset: 0, backgroundColor: NEUTRAL_GROUND },
+});

@@ -1,0 +1,64 @@
+import { calculateLightness, convertToGray } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { PaintersWheel } from "@/components/drawing/color/PaintersWheel";
+import { Text } from "@/components/ui/Text";
+import { radius, spacing } from "@/theme/tokens";
+import type { FigureProps } from "./figureProps";
+
+export function WheelFigure({ colors }: FigureProps): ReactNode {
+  return (
+    <View style={styles.wheel}>
+      <PaintersWheel colors={colors} />
+    </View>
+  );
+}
+
+/** A drop of the second color on the first. */
+export function DropFigure({ colors: [groundHex, dropHex] }: FigureProps): ReactNode {
+  return (
+    <View style={[styles.chip, styles.centered, { backgroundColor: groundHex }]}>
+      <View style={[styles.drop, { backgroundColor: dropHex }]} />
+    </View>
+  );
+}
+
+export function GapFigure({ colors }: FigureProps): ReactNode {
+  const lightnesses = colors.map(calculateLightness);
+  const gap = Math.round(Math.max(...lightnesses) - Math.min(...lightnesses));
+  return (
+    <>
+      <DropFigure colors={colors.map(convertToGray)} />
+      <Text variant="label" color="textSecondary">{`Gap ${gap}`}</Text>
+    </>
+  );
+}
+
+export function GrayFigure({ colors }: FigureProps): ReactNode {
+  return (
+    <>
+      <View style={styles.chip}>
+        {colors.map((hex) => (
+          <View key={hex} style={[styles.stripe, { backgroundColor: convertToGray(hex) }]} />
+        ))}
+      </View>
+      <Text variant="label" color="textSecondary" align="center">
+        {colors.map((hex) => Math.round(calculateLightness(hex))).join(" · ")}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { width: "100%", aspectRatio: 1 },
+  chip: {
+    alignSelf: "stretch",
+    height: 44,
+    flexDirection: "row",
+    borderRadius: spacing.sm,
+    overflow: "hidden",
+  },
+  centered: { alignItems: "center", justifyContent: "center" },
+  drop: { width: 26, height: 26, borderRadius: radius.pill },
+  stripe: { flex: 1 },
+});
