@@ -1,1 +1,2 @@
-export {};
+export * from "./nailLayers.ts";
+export * from "./placements.ts";
