@@ -8,7 +8,7 @@ export async function openApp(
 ) {
   const separator = path.includes("?") ? "&" : "?";
   await page.goto(`${path}${separator}profile=${profile}&theme=${theme}`);
-  await page.locator("[role=button]").first().waitFor({ timeout: 90_000 });
+  await page.locator("[role=button]:visible").first().waitFor({ timeout: 90_000 });
 }
 
 export async function setSwitch(page: Page, name: string, isOn: boolean) {

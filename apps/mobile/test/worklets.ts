@@ -6,7 +6,7 @@ export function findNonWorkletCaptures(worklet, visited = new Set()) {
   if (visited.has(worklet)) return [];
   visited.add(worklet);
   if (!worklet.__workletHash) return [worklet.name];
-  return Object.values(worklet.__closure)
+  return Object.values(worklet.__closure ?? [])
     .filter((captured) => typeof captured === "function")
     .flatMap((captured) => findNonWorkletCaptures(captured, visited));
 }
