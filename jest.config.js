@@ -1,6 +1,6 @@
 const nodeProject = {
   displayName: "node",
-  testMatch: ["<rootDir>/packages/**/*.test.ts"],
+  testMatch: ["<rootDir>/{packages,scripts}/**/*.test.ts"],
   transform: { "\\.[jt]s$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
   transformIgnorePatterns: ["/node_modules/(?!stemmer/)"],
 };

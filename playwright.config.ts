@@ -1,12 +1,9 @@
-import { execFileSync } from "node:child_process";
 import { defineConfig } from "@playwright/test";
+import { findChromiumPath } from "./scripts/chromium.ts";
 
 /** Set PREVIEW_URL to test a preview that is already running instead of a fresh export. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const EXPORTED_PREVIEW_URL = "http://127.0.0.1:4173";
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
 
 export default defineConfig({
   fullyParallel: true,
@@ -20,7 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     actionTimeout: 30_000,
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots.spec.ts" },
