@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
+import { CuringLamp } from "../parts/CuringLamp";
+import { WholeHand } from "../parts/hands";
+import { PaperCard, Table } from "../parts/room";
+import { buildRoundedRectPath, Lettering, ShadedPath, Stroke, WHITE } from "../parts/shapes";
+import { BACKDROPS, type PrepScene } from "../scene";
+
+function LedLightArtwork(): ReactNode {
+  return (
+    <>
+      <Table y={240} />
+      <CuringLamp transform="translate(200 300) scale(0.82)" power="on" display="LED">
+        <WholeHand transform="translate(4 104) scale(0.92)" skinTone="deep" nailColor="#f3c6cf" />
+      </CuringLamp>
+      <PaperCard x={30} y={6} width={340} height={104} />
+      <ShadedPath
+        d={buildRoundedRectPath(44, 66, 312, 32, 8)}
+        stops={[
+          [0, "#2b2238"],
+          [0.5, "#43276e"],
+          [0.505, "#7236d6"],
+          [0.75, "#2b57d0"],
+          [1, "#12808f"],
+        ]}
+      />
+      <Stroke d="M200 66V98" color={WHITE} />
+      <Lettering x={120} y={89} color={WHITE}>
+        UVA
+      </Lettering>
+      <Lettering x={280} y={89} color={WHITE}>
+        Visible
+      </Lettering>
+      <Path
+        d="M94 66C110 66 108 42 116 42C124 42 122 66 138 66ZM190 66C206 66 204 42 212 42C220 42 218 66 234 66Z"
+        fill="#7d5cf0"
+      />
+      <Lettering x={116} y={35}>
+        365 nm
+      </Lettering>
+      <Lettering x={218} y={35}>
+        405 nm
+      </Lettering>
+    </>
+  );
+}
+
+export const ledLight: PrepScene = {
+  description:
+    "A bare hand in a lit LED lamp. A chart shows the lamp’s two wavelengths: 365 nanometers, in the UVA band, and 405 nanometers, at the start of visible light.",
+  backdrop: BACKDROPS.sky,
+  thumbnailCrop: { x: 70, y: 100, size: 260 },
+  Artwork: LedLightArtwork,
+};
