@@ -1,0 +1,90 @@
+import { BRUSH_STAGES, type BrushDrill, type BrushStage } from "@halfmoon/content";
+import { findIncompleteStage, PASSING_SCORE, type TaskRecords } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { DrillSwatch } from "@/components/drawing/brush/DrillSwatch";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Tile } from "@/components/ui/Tile";
+import { Touchable } from "@/components/ui/Touchable";
+import { radius, spacing } from "@/theme/tokens";
+import { createThemedStyles, useStyles } from "@/theme/useTheme";
+import { getScoreTone } from "../task/ScoreMark";
+import { describeBestScore, getBestScore } from "./drillProgress";
+import { openDrill, STAGE_NAMES } from "./stages";
+
+interface DrillCardProps {
+  drill: BrushDrill;
+  records: TaskRecords;
+}
+
+function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushStage }): ReactNode {
+  const styles = useStyles(themedStyles);
+  const score = getBestScore(drill.id, stage, records);
+  const isPassed = score !== undefined && score >= PASSING_SCORE;
+  const isNext = stage === findIncompleteStage(drill.id, records);
+  return (
+    <Touchable
+      label={`${drill.title}, ${STAGE_NAMES[stage]}, ${describeBestScore(score)}`}
+      onPress={() => openDrill(drill.id, stage)}
+      style={[styles.stage, isPassed && styles.passedStage]}
+    >
+      <Text variant="secondaryStrong">{STAGE_NAMES[stage]}</Text>
+      <View style={styles.status}>
+        {isPassed && <Icon name="checkmark" size={14} color="success" />}
+        {score === undefined ? (
+          <Text variant="label" color={isNext ? "accent" : "textSecondary"}>
+            {isNext ? "Start" : "Not tried"}
+          </Text>
+        ) : (
+          <Text variant="label" color={getScoreTone(score)}>{`${score}%`}</Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function DrillCard({ drill, records }: DrillCardProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Tile size={72}>
+          <DrillSwatch drill={drill} height={62} />
+        </Tile>
+        <View style={styles.fill}>
+          <Text variant="subheading" role="heading">
+            {drill.title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {drill.summary}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.stages}>
+        {BRUSH_STAGES.map((stage) => (
+          <StageButton key={stage} drill={drill} stage={stage} records={records} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  card: { padding: spacing.md },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fill: { flex: 1 },
+  stages: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  stage: {
+    flexGrow: 1,
+    minWidth: 80,
+    alignItems: "center",
+    padding: spacing.xs + 2,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  passedStage: { borderColor: colors.successTint, backgroundColor: colors.successTint },
+  status: { flexDirection: "row", alignItems: "center", gap: 2 },
+}));

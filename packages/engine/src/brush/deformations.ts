@@ -1,0 +1,124 @@
+import type { BrushDrill } from "@halfmoon/content";
+import type { Point } from "../geometry/point.ts";
+import type { Projection, Segment } from "./comparison.ts";
+import type { BrushFault, FaultCandidate } from "./faults.ts";
+import { calculateCentroid } from "./polyline.ts";
+import { calculateRootMeanSquare, fitFactor } from "./statistics.ts";
+
+/** One way of getting a whole figure wrong, as a displacement of each of its segments. */
+interface Deformation {
+  /** `position` is the segment's center relative to the figure's centroid. */
+  getDisplacement: (position: Point, segment: Segment) => Point;
+  positiveFault: BrushFault;
+  negativeFault: BrushFault;
+}
+
+const HORIZONTAL_SHIFT: Deformation = {
+  getDisplacement: () => ({ x: 1, y: 0 }),
+  positiveFault: "tooFarRight",
+  negativeFault: "tooFarLeft",
+};
+
+const VERTICAL_SHIFT: Deformation = {
+  getDisplacement: () => ({ x: 0, y: 1 }),
+  positiveFault: "tooLow",
+  negativeFault: "tooHigh",
+};
+
+/** Rotates about a point `pivotY` below the centroid. */
+function createLean(pivotY: number): Deformation {
+  return {
+    getDisplacement: ({ x, y }) => ({ x: pivotY - y, y: x }),
+    positiveFault: "leansRight",
+    negativeFault: "leansLeft",
+  };
+}
+
+/** Stretches vertically from a line `anchorY` below the centroid. */
+function createDepthChange(anchorY: number): Deformation {
+  return {
+    getDisplacement: ({ y }) => ({ x: 0, y: y - anchorY }),
+    positiveFault: "tooDeep",
+    negativeFault: "tooFlat",
+  };
+}
+
+const BOW: Deformation = {
+  getDisplacement: (_, { tangent, pathFraction }) => {
+    const bulge = pathFraction * (1 - pathFraction);
+    return { x: -tangent.y * bulge, y: tangent.x * bulge };
+  },
+  positiveFault: "bowed",
+  negativeFault: "bowed",
+};
+
+const SIZE_CHANGE: Deformation = {
+  getDisplacement: (position) => position,
+  positiveFault: "tooLarge",
+  negativeFault: "tooSmall",
+};
+
+function createWidthChange(positiveFault: BrushFault, negativeFault: BrushFault): Deformation {
+  return { getDisplacement: ({ x }) => ({ x, y: 0 }), positiveFault, negativeFault };
+}
+
+/** A lean or a change of depth can start from the figure's top, middle or bottom. */
+function listDeformations(kind: BrushDrill["kind"], anchors: number[]): Deformation[] {
+  const leans = anchors.map(createLean);
+  switch (kind) {
+    case "line":
+      return [...leans, BOW];
+    case "stripes":
+      return [...leans, BOW, createWidthChange("gapsTooWide", "gapsTooNarrow")];
+    case "dots":
+      return [
+        ...leans,
+        { ...SIZE_CHANGE, positiveFault: "gapsTooWide", negativeFault: "gapsTooNarrow" },
+      ];
+    case "arch":
+      return [...anchors.map(createDepthChange), createWidthChange("tooWide", "tooNarrow")];
+    case "wave":
+      return [...leans, createWidthChange("bendsTooWide", "bendsTooFlat")];
+    case "motif":
+    case "mirroredMotif":
+      return [...leans, SIZE_CHANGE, createWidthChange("tooWide", "tooNarrow")];
+  }
+}
+
+/** A line shows only displacement across itself, and a dot shows both components. */
+function getVisibleComponents({ x, y }: Point, { tangent, halfLength }: Segment): number[] {
+  const across = y * tangent.x - x * tangent.y;
+  return halfLength === 0 ? [across, x * tangent.x + y * tangent.y] : [across];
+}
+
+/** Fits each deformation to `matches`. A candidate's size is the RMS offset that it explains. */
+export function fitDeformations(
+  kind: BrushDrill["kind"],
+  segments: readonly Segment[],
+  matches: readonly Projection[],
+): FaultCandidate[] {
+  const centroid = calculateCentroid(segments.map(({ center }) => center));
+  const getPosition = ({ center }: Segment): Point => ({
+    x: center.x - centroid.x,
+    y: center.y - centroid.y,
+  });
+  const heights = segments.map((segment) => getPosition(segment).y);
+  const anchors = [Math.min(...heights), 0, Math.max(...heights)];
+  const offsets = matches.flatMap(({ across, along, segment }) =>
+    segment.halfLength === 0 ? [across, along] : [across],
+  );
+
+  return [HORIZONTAL_SHIFT, VERTICAL_SHIFT, ...listDeformations(kind, anchors)].map(
+    ({ getDisplacement, positiveFault, negativeFault }) => {
+      const basis = matches.flatMap(({ segment }) =>
+        getVisibleComponents(getDisplacement(getPosition(segment), segment), segment),
+      );
+      const factor = fitFactor(offsets, basis);
+      const componentsPerMatch = basis.length / Math.max(1, matches.length);
+      return {
+        fault: factor > 0 ? positiveFault : negativeFault,
+        size: Math.abs(factor) * calculateRootMeanSquare(basis) * Math.sqrt(componentsPerMatch),
+      };
+    },
+  );
+}
