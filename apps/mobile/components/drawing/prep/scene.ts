@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { ViewBox } from "../Drawing";
 
 /** The area that is always visible. Fingers, handles and tables continue beyond it. */
-export const SCENE_VIEW_BOX: ViewBox = { x: 0, y: 0, width: 400, height: 340 };
+export const SCENE_VIEW_BOX: ViewBox = { x: -10, y: -4, width: 420, height: 344 };
 
 export interface PrepScene {
   /** For screen readers. States what the picture shows without stating the answer. */

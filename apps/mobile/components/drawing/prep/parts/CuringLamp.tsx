@@ -9,7 +9,7 @@ const TRAY = "M-134 0L-100 -72Q0 -88 100 -72L134 0Z";
 const LEDS =
   "M-118 -52h.2M-108 -86h.2M-82 -112h.2M-44 -125h.2M0 -129h.2M44 -125h.2M82 -112h.2M108 -86h.2M118 -52h.2M-66 -94h.2M-23 -103h.2M23 -103h.2M66 -94h.2";
 
-export const LAMP_LIGHT_COLOR = "#8f6bff";
+const LAMP_LIGHT_COLOR = "#8f6bff";
 
 const INTERIOR_COLORS = {
   on: { ceiling: "#35208f", wall: "#7d5cf0", tray: "#b6a2ff", led: WHITE },
@@ -54,9 +54,7 @@ export function CuringLamp({ transform, power, display, children }: CuringLampPr
       <Stroke d={LEDS} color={led} width={8} />
       <Stroke d={OPENING} color="#dba9ab" width={5} />
       <Rect x={-48} y={-200} width={96} height={44} rx={14} fill="#29252e" />
-      <Lettering y={-167} size={34} color={WHITE}>
-        {display}
-      </Lettering>
+      <Lettering y={-167} size={34} color={WHITE} text={display} />
       <Stroke d="M-72 -170h.2M-96 -159h.2M72 -170h.2M96 -159h.2" color="#d5c9ce" width={15} />
       {children}
       {power === "on" && (

@@ -54,12 +54,8 @@ export function GelBottle({ transform, color, label, isOpen = false }: GelBottle
         ]}
       />
       <Stroke d="M-43 -93Q-38 -103 -22 -105" color={WHITE} width={3.5} opacity={0.75} />
-      <Lettering y={-59} size={24}>
-        {label[0]}
-      </Lettering>
-      <Lettering y={-30} size={28}>
-        {label[1]}
-      </Lettering>
+      <Lettering y={-59} size={24} text={label[0]} />
+      <Lettering y={-30} size={28} text={label[1]} />
     </G>
   );
 }
@@ -104,9 +100,7 @@ export function AcetoneBottle({ transform }: { transform: string }): ReactNode {
         d="M-58 -108H58V-20H-58Z"
         stops={buildCylinderStops(WHITE, "#fbf7f4", "#d9d0cc")}
       />
-      <Lettering y={-82} size={26}>
-        Acetone
-      </Lettering>
+      <Lettering y={-82} size={26} text="Acetone" />
       <Path
         d="M0 -73L24 -49L0 -25L-24 -49Z"
         fill={WHITE}

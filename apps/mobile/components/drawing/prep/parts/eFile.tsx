@@ -152,12 +152,8 @@ export function ControlBox({
         hasEdge
       />
       <Rect x={-77} y={-182} width={154} height={82} rx={14} fill="#29252e" />
-      <Lettering y={-135} size={46} color="#a5f0e0">
-        {speedLabel}
-      </Lettering>
-      <Lettering y={-110} size={20} color="#a5f0e0">
-        RPM
-      </Lettering>
+      <Lettering y={-135} size={46} color="#a5f0e0" text={speedLabel} />
+      <Lettering y={-110} size={20} color="#a5f0e0" text="RPM" />
       <Stroke d="M-31 -22A42 42 0 1 1 31 -22" color="#cfc5c5" width={4} />
       <Stroke d="M-31 -22A42 42 0 0 1 -38 -68" color="#a23f5c" width={4} />
       <SoftSpot cx={3} cy={-45} rx={38} />

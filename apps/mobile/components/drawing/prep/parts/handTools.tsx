@@ -77,11 +77,7 @@ export function NailFile({
           [1, SHADOW_COLOR, 0.14],
         ]}
       />
-      {hasGritLabel && (
-        <Lettering y={13} size={36} color={ink}>
-          {String(grit)}
-        </Lettering>
-      )}
+      {hasGritLabel && <Lettering y={13} size={36} color={ink} text={String(grit)} />}
     </G>
   );
 }
@@ -115,11 +111,7 @@ export function BufferBlock({ transform, colors, gritLabel }: BufferBlockProps):
         />
       </Clipped>
       <Stroke d="M-94 -18H80L100 -43M80 -18V36" color={WHITE} opacity={0.65} />
-      {gritLabel !== undefined && (
-        <Lettering x={-8} y={23} size={38}>
-          {gritLabel}
-        </Lettering>
-      )}
+      {gritLabel !== undefined && <Lettering x={-8} y={23} size={38} text={gritLabel} />}
     </G>
   );
 }

@@ -158,16 +158,10 @@ interface LetteringProps {
   /** In scene units. 22 is about 13 pt on the smallest phone. */
   size?: number;
   color?: string;
-  children: string;
+  text: string;
 }
 
-export function Lettering({
-  x = 0,
-  y,
-  size = 22,
-  color = INK,
-  children,
-}: LetteringProps): ReactNode {
+export function Lettering({ x = 0, y, size = 22, color = INK, text }: LetteringProps): ReactNode {
   return (
     <Text
       x={x}
@@ -177,7 +171,7 @@ export function Lettering({
       fill={color}
       textAnchor="middle"
     >
-      {children}
+      {text}
     </Text>
   );
 }

@@ -17,7 +17,7 @@ function BentHead({ angle }: { angle: number }): ReactNode {
 
 function BentBitArtwork(): ReactNode {
   return (
-    <G transform="translate(196 196) rotate(38) scale(1.5)">
+    <G transform="translate(186 196) rotate(38) scale(1.5)">
       <Stroke d="M0 20V-140" color={INK} width={1.3} opacity={0.55} isDashed />
       <G opacity={0.22}>
         <BentHead angle={-BEND_DEGREES} />

@@ -6,7 +6,7 @@ import { INK, Speckles, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GROOVED_PROFILE = {
-  path: "M0 0C6 -6 13 -10 20 -12L30 0L52 -18C90 -20 140 -6 174 10L172 18C150 26 120 31 92 32H48C16 32 0 20 0 0Z",
+  path: "M0 0C6 -6 13 -10 20 -12L30 4L56 -18C90 -20 140 -6 174 10L172 18C150 26 120 31 92 32H48C16 32 0 20 0 0Z",
   glossPath: "M60 -10C90 -11 124 -3 150 8C120 1 90 -4 60 -10Z",
 };
 
@@ -14,8 +14,9 @@ function BitAngleArtwork(): ReactNode {
   return (
     <>
       <G transform="translate(112 182) scale(1.36)">
-        <SideFinger skinTone="fair" />
+        <SideFinger skinTone="tan" />
         <SideNail profile={GROOVED_PROFILE} color="#c2456b" />
+        <Stroke d="M20 -11L30 4L55 -17" color="#f8d3dd" width={2.5} />
         <Speckles
           cx={4}
           cy={-30}
@@ -27,7 +28,7 @@ function BitAngleArtwork(): ReactNode {
           opacity={0.7}
           spread="cloud"
         />
-        <EFile transform="translate(76.6 -63) rotate(-130)" head="barrel" ring="blue" />
+        <EFile transform="translate(78 -65) rotate(-130)" head="barrel" ring="blue" />
         <Stroke
           d="M64 -22H170M122 -22A66 66 0 0 0 106 -64"
           color={INK}

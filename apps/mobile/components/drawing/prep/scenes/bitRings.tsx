@@ -34,15 +34,9 @@ function BitRingsArtwork(): ReactNode {
           [1, "#e2d7d3"],
         ]}
       />
-      <Lettering x={84} y={302} size={25}>
-        Green
-      </Lettering>
-      <Lettering x={200} y={302} size={25}>
-        Red
-      </Lettering>
-      <Lettering x={316} y={302} size={25}>
-        Blue
-      </Lettering>
+      <Lettering x={84} y={302} size={25} text="Green" />
+      <Lettering x={200} y={302} size={25} text="Red" />
+      <Lettering x={316} y={302} size={25} text="Blue" />
     </>
   );
 }

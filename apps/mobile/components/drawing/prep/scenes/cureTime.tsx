@@ -1,25 +1,29 @@
 import type { ReactNode } from "react";
+import { G } from "react-native-svg";
+import { Hand } from "../../Hand";
 import { CuringLamp } from "../parts/CuringLamp";
 import { GelBottle } from "../parts/containers";
-import { WholeHand } from "../parts/hands";
+import { PaintedNail } from "../parts/hands";
 import { Table } from "../parts/room";
 import { BACKDROPS, type PrepScene } from "../scene";
 
-const GEL_COLOR = "#5b2a86";
+const GEL_COLOR = "#1f7a72";
 
 function CureTimeArtwork(): ReactNode {
   return (
     <>
-      <Table y={196} />
-      <CuringLamp transform="translate(252 236) scale(0.84)" power="off" display="30 s">
-        <WholeHand
-          transform="translate(24 116) scale(0.86)"
+      <Table y={180} />
+      <CuringLamp transform="translate(246 216) scale(0.88)" power="off" display="30 s" />
+      <G transform="translate(262 304) scale(0.36)">
+        <Hand
           skinTone="fair"
-          nailColor={GEL_COLOR}
+          left={<PaintedNail color={GEL_COLOR} />}
+          middle={<PaintedNail color={GEL_COLOR} />}
+          right={<PaintedNail color={GEL_COLOR} />}
         />
-      </CuringLamp>
+      </G>
       <GelBottle
-        transform="translate(74 312) scale(1.12)"
+        transform="translate(70 318) scale(1.1)"
         color={GEL_COLOR}
         label={["Cure", "60 s"]}
       />
@@ -29,8 +33,8 @@ function CureTimeArtwork(): ReactNode {
 
 export const cureTime: PrepScene = {
   description:
-    "The lamp is off, and its timer is set to 30 seconds. The label on the gel bottle reads: cure 60 seconds.",
-  backdrop: BACKDROPS.sage,
+    "Painted fingers have just left the lamp. The lamp is off, and its timer is set to 30 seconds. The label on the gel bottle reads: cure 60 seconds.",
+  backdrop: BACKDROPS.blush,
   thumbnailCrop: { x: 10, y: 60, size: 250 },
   Artwork: CureTimeArtwork,
 };

@@ -7,9 +7,9 @@ import { PaintedNail } from "../parts/hands";
 import { ShadedPath, Stroke, WHITE } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
-const GEL_COLOR = "#b3123f";
+const GEL_COLOR = "#6d45b0";
 const POOL =
-  "M46 -84C54 -78 54 -66 60 -56C70 -42 66 -28 62 -18C60 0 46 14 30 14C18 16 12 6 2 -1C30 -6 44 -24 46 -84Z";
+  "M47 -92C53 -84 52 -72 57 -62C65 -48 63 -36 60 -26C60 -12 54 -2 46 3C40 12 28 12 20 9C14 7 8 3 0 -1C30 -4 47 -22 47 -52Z";
 
 function GelOnSkinArtwork(): ReactNode {
   return (
@@ -21,11 +21,12 @@ function GelOnSkinArtwork(): ReactNode {
         <ShadedPath
           d={POOL}
           stops={[
-            [0, "#ad133e"],
-            [1, "#8f1034"],
+            [0, "#6f48b0"],
+            [0.7, "#663fa3"],
+            [1, "#55338a"],
           ]}
         />
-        <Stroke d="M57 -44Q61 -34 57 -24M51 -6Q46 4 36 7" color={WHITE} width={2.5} opacity={0.7} />
+        <Stroke d="M55 -52Q58 -42 55 -32M49 -9Q43 2 32 5" color={WHITE} width={2.5} opacity={0.7} />
       </G>
       <GelBottle transform="translate(88 312)" color={GEL_COLOR} label={["Gel", "color"]} isOpen />
       <GelBrush transform="translate(176 128) rotate(-54) scale(0.9)" color={GEL_COLOR} />
@@ -35,8 +36,8 @@ function GelOnSkinArtwork(): ReactNode {
 
 export const gelOnSkin: PrepScene = {
   description:
-    "A nail with a wet coat of red gel. On the right, gel has run over the edge of the nail and pooled on the skin. The bottle and brush are beside it.",
-  backdrop: BACKDROPS.blush,
+    "A nail with a wet coat of violet gel. On the right, gel has run over the edge of the nail and pooled on the skin. The bottle and brush are beside it.",
+  backdrop: BACKDROPS.sage,
   thumbnailCrop: { x: 160, y: 60, size: 220 },
   Artwork: GelOnSkinArtwork,
 };

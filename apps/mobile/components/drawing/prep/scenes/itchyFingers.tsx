@@ -7,41 +7,41 @@ import { Nail } from "../../Nail";
 import { SoftSpot, Stroke, WHITE } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
-const RASH_COLOR = "#9c2440";
+const RASH_COLOR = "#8f2f3f";
 const BLISTERS =
-  "M-62 -52h.2M-60 -30h.2M-50 -6h.2M-36 14h.2M-47 24h.2M-14 22h.2M22 20h.2M34 30h.2M44 6h.2M60 -22h.2M62 -66h.2";
-const CRACKS = "M56 -44l8 3l5 -3M2 9l3 10l-3 9l3 7M-58 -78l-7 -4M52 -6l10 9l1 8M-28 6l-4 -2";
+  "M-61 -50h.2M-64 -41h.2M-58 -33h.2M-44 8h.2M-36 15h.2M-46 18h.2M-38 25h.2M-27 19h.2M36 16h.2M44 9h.2M45 19h.2M61 -62h.2";
+const CRACKS = "M55 -36q6 1 11 6M54 -26q6 3 9 8M4 9q2 7 0 14M13 8q4 6 4 11M-56 -76l-8 -3";
+const PEELING =
+  "M52 -14q8 0 10 6q-7 -2 -12 2ZM-14 12q7 -1 11 4q-7 0 -11 4ZM-58 -16q5 3 5 10q-5 -3 -9 -3ZM56 -50q7 0 10 5q-6 -1 -10 1Z";
 
-function IrritatedFingertip(): ReactNode {
+function IrritatedFingertip({ isMirrored = false }: { isMirrored?: boolean }): ReactNode {
   return (
     <>
-      <SoftSpot cx={0} cy={6} rx={74} ry={56} color={RASH_COLOR} opacity={0.75} />
+      <SoftSpot cx={0} cy={6} rx={74} ry={56} color={RASH_COLOR} opacity={0.6} />
       <Stroke
-        d="M-56 -88V-48C-56 -6 -30 8 0 8C30 8 56 -6 56 -48V-88"
+        d="M-56 -58V-48C-56 -6 -30 8 0 8C30 8 56 -6 56 -48V-58"
         color={RASH_COLOR}
         width={26}
         opacity={0.22}
       />
       <Stroke
-        d="M-54 -90V-48C-54 -6 -30 6 0 6C30 6 54 -6 54 -48V-90"
+        d="M-53 -80V-48C-53 -6 -30 6 0 6C30 6 53 -6 53 -48V-80"
         color={RASH_COLOR}
         width={14}
         opacity={0.3}
       />
-      <Stroke d={BLISTERS} color={RASH_COLOR} width={10} opacity={0.5} />
-      <Stroke d={BLISTERS} color="#efc6a6" width={6.5} />
-      <G transform="translate(-1 -1)">
-        <Stroke d={BLISTERS} color={WHITE} />
+      <G transform={`scale(${isMirrored ? -1 : 1} 1)`}>
+        <Stroke d={BLISTERS} color={RASH_COLOR} width={9} opacity={0.45} />
+        <Stroke d={BLISTERS} color="#cf9173" width={7} opacity={0.85} />
+        <G transform="translate(-1 -1)">
+          <Stroke d={BLISTERS} color={WHITE} width={1.6} opacity={0.65} />
+        </G>
+        <Path d={PEELING} fill="#ecd3bd" fillOpacity={0.75} />
+        <Stroke d={CRACKS} color="#5e1020" width={1.3} opacity={0.8} />
       </G>
-      <Path
-        d="M8 30l10 -2l-3 9ZM56 -52l9 -6l-1 10ZM-66 -14l9 -3l-2 10ZM-28 30l9 3l-8 6Z"
-        fill="#f6e3d2"
-        fillOpacity={0.85}
-      />
-      <Stroke d={CRACKS} color="#5e1020" width={1.7} />
       <Nail geometry={getShapeGeometry("oval")}>
         <BareNail skinTone="brown" />
-        <Path d="M-60 -260H60V-66H50C44 -10 -44 -10 -50 -66H-60Z" fill="#2f7f86" />
+        <Path d="M-60 -260H60V-66H50C44 -10 -44 -10 -50 -66H-60Z" fill="#7fa3cf" />
       </Nail>
     </>
   );
@@ -49,11 +49,11 @@ function IrritatedFingertip(): ReactNode {
 
 function ItchyFingersArtwork(): ReactNode {
   return (
-    <G transform="translate(200 196) scale(0.84)">
+    <G transform="translate(200 186) scale(0.84)">
       <Hand
         skinTone="brown"
         left={<IrritatedFingertip />}
-        middle={<IrritatedFingertip />}
+        middle={<IrritatedFingertip isMirrored />}
         right={<IrritatedFingertip />}
       />
     </G>
@@ -63,7 +63,7 @@ function ItchyFingersArtwork(): ReactNode {
 export const itchyFingers: PrepScene = {
   description:
     "Three fingers with grown-out gel. The skin around every nail is dark red and swollen, with tiny blisters, cracks and peeling.",
-  backdrop: BACKDROPS.lilac,
+  backdrop: BACKDROPS.sand,
   thumbnailCrop: { x: 90, y: 50, size: 220 },
   Artwork: ItchyFingersArtwork,
 };

@@ -9,9 +9,9 @@ import { BACKDROPS, type PrepScene } from "../scene";
 function LedLightArtwork(): ReactNode {
   return (
     <>
-      <Table y={240} />
-      <CuringLamp transform="translate(200 300) scale(0.82)" power="on" display="LED">
-        <WholeHand transform="translate(4 104) scale(0.92)" skinTone="deep" nailColor="#f3c6cf" />
+      <Table y={250} />
+      <CuringLamp transform="translate(200 312) scale(0.9)" power="on" display="LED">
+        <WholeHand transform="translate(10 -2) scale(0.6)" skinTone="deep" nailColor="#f3c6cf" />
       </CuringLamp>
       <PaperCard x={30} y={6} width={340} height={104} />
       <ShadedPath
@@ -25,22 +25,14 @@ function LedLightArtwork(): ReactNode {
         ]}
       />
       <Stroke d="M200 66V98" color={WHITE} />
-      <Lettering x={120} y={89} color={WHITE}>
-        UVA
-      </Lettering>
-      <Lettering x={280} y={89} color={WHITE}>
-        Visible
-      </Lettering>
+      <Lettering x={120} y={89} color={WHITE} text="UVA" />
+      <Lettering x={280} y={89} color={WHITE} text="Visible" />
       <Path
         d="M94 66C110 66 108 42 116 42C124 42 122 66 138 66ZM190 66C206 66 204 42 212 42C220 42 218 66 234 66Z"
         fill="#7d5cf0"
       />
-      <Lettering x={116} y={35}>
-        365 nm
-      </Lettering>
-      <Lettering x={218} y={35}>
-        405 nm
-      </Lettering>
+      <Lettering x={116} y={35} text="365 nm" />
+      <Lettering x={218} y={35} text="405 nm" />
     </>
   );
 }

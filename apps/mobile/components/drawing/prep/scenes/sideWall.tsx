@@ -3,46 +3,41 @@ import { G } from "react-native-svg";
 import { Finger } from "../../Finger";
 import { Nail, NailFill } from "../../Nail";
 import { NailFile } from "../parts/handTools";
-import { INK, Speckles, Stroke, WHITE } from "../parts/shapes";
+import { INK, Speckles, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GEOMETRY = { leftTipHalfWidth: 40, rightTipHalfWidth: 40, length: 215, cornerRounding: 0.25 };
 const NOTCHED_OUTLINE =
-  "M0 0C-28 0 -50 -14 -50 -48V-110L-42 -205Q-41 -215 -31 -215H31Q41 -215 42 -205L47 -152C44 -140 28 -136 28 -123C28 -110 46 -106 50 -94V-48C50 -14 28 0 0 0Z";
+  "M0 0C-28 0 -50 -14 -50 -48V-110L-42 -205Q-41 -215 -31 -215H31Q41 -215 42 -205L46 -160L29 -122L50 -108V-48C50 -14 28 0 0 0Z";
 
 function SideWallArtwork(): ReactNode {
   return (
     <>
-      <G transform="translate(140 272) scale(1.15)">
+      <G transform="translate(140 286) scale(1.15)">
         <Finger skinTone="tan" />
         <Nail geometry={GEOMETRY} outline={NOTCHED_OUTLINE}>
-          <NailFill fill="#9c2f55" />
-          <Stroke
-            d="M47 -152C44 -140 28 -136 28 -123C28 -110 46 -106 50 -94"
-            color="#e8b4c4"
-            width={7}
-            opacity={0.8}
-          />
+          <NailFill fill="#d9587c" />
+          <Stroke d="M46 -160L29 -122L50 -108" color="#fbe0e8" width={7} opacity={0.8} />
         </Nail>
         <NailFile
-          transform="translate(142 -148) rotate(-12) scale(0.78 0.62)"
-          variant="pink"
-          grit={180}
-          hasGritLabel={false}
+          transform="translate(35 -125) rotate(-56) scale(0.72) translate(135 25)"
+          variant="black"
+          grit={150}
         />
         <Speckles
-          cx={72}
-          cy={-104}
-          rx={34}
-          ry={30}
-          count={60}
+          cx={82}
+          cy={-92}
+          rx={26}
+          ry={26}
+          count={50}
           size={2}
-          color={WHITE}
+          color="#c9587f"
+          opacity={0.8}
           spread="cloud"
         />
       </G>
       <Stroke
-        d="M256 158L346 139M268 146L256 158L272 165M330 132L346 139L334 151"
+        d="M262 146L312 72M261 130L262 146L277 141M297 77L312 72L313 88"
         color={INK}
         width={3}
         opacity={0.6}
@@ -53,7 +48,7 @@ function SideWallArtwork(): ReactNode {
 
 export const sideWall: PrepScene = {
   description:
-    "A long extension seen from above. The end of a file digs into its right side where the nail leaves the finger, and has cut a notch there. The left side is straight.",
+    "A long extension seen from above. The corner of a file digs into its right side where the nail leaves the finger, and has cut a notch there. The left side is straight.",
   backdrop: BACKDROPS.sky,
   thumbnailCrop: { x: 90, y: 50, size: 230 },
   Artwork: SideWallArtwork,

@@ -7,9 +7,9 @@ import { BACKDROPS, type PrepScene } from "../scene";
 function ThumbInLampArtwork(): ReactNode {
   return (
     <>
-      <Table y={150} />
-      <CuringLamp transform="translate(212 224)" power="on" display="60 s">
-        <WholeHand transform="translate(-6 84) scale(0.88)" skinTone="tan" nailColor="#c21f4a" />
+      <Table y={170} />
+      <CuringLamp transform="translate(200 236) scale(1.05)" power="on" display="60 s">
+        <WholeHand transform="translate(-8 66) scale(0.88)" skinTone="tan" nailColor="#c21f4a" />
       </CuringLamp>
     </>
   );

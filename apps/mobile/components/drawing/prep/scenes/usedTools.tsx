@@ -46,18 +46,10 @@ function UsedToolsArtwork(): ReactNode {
         opacity={0.55}
         spread="cloud"
       />
-      <Lettering x={70} y={306} size={24} color={WHITE}>
-        Emery
-      </Lettering>
-      <Lettering x={162} y={306} size={24} color={WHITE}>
-        Foam
-      </Lettering>
-      <Lettering x={254} y={306} size={24} color={WHITE}>
-        Wood
-      </Lettering>
-      <Lettering x={334} y={306} size={24} color={WHITE}>
-        Steel
-      </Lettering>
+      <Lettering x={70} y={306} size={24} color={WHITE} text="Emery" />
+      <Lettering x={162} y={306} size={24} color={WHITE} text="Foam" />
+      <Lettering x={254} y={306} size={24} color={WHITE} text="Wood" />
+      <Lettering x={334} y={306} size={24} color={WHITE} text="Steel" />
     </>
   );
 }
