@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native";
 import { Path } from "react-native-svg";
 import { NEUTRAL_GROUND } from "@/theme/colors";
 import { Drawing, type ViewBox } from "../Drawing";
+import { NAIL_EDGE_PROPS } from "../nailShading";
 
-const VIEW_BOX: ViewBox = { x: -215, y: -370, width: 430, height: 430 };
-const FAN_STEP_DEGREES = 23;
+const VIEW_BOX: ViewBox = { x: -190, y: -415, width: 380, height: 380 };
+const FAN_STEP_DEGREES = 14;
 
 /** A fan of swatch tips, one per option, so that none stands out as the answer. Fills its parent. */
 export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
@@ -19,10 +20,10 @@ export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
         <Path
           key={id}
           d={outline}
-          transform={`rotate(${(index - centerIndex) * FAN_STEP_DEGREES}) translate(0 -70)`}
+          transform={`rotate(${(index - centerIndex) * FAN_STEP_DEGREES}) translate(0 -130)`}
           fill={hex ?? palette?.[1 + (index % (palette.length - 1))]}
-          stroke="#ffffff"
-          strokeWidth={7}
+          {...NAIL_EDGE_PROPS}
+          strokeWidth={4}
         />
       ))}
     </Drawing>
