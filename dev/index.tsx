@@ -1,11 +1,16 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
-import { loadRequestedProfile } from "./demo/loadRequestedProfile";
+import { loadDemoProfile } from "./demo/loadDemoProfile";
+import { DEMO_PROFILES } from "./demo/profiles";
 import { createPreviewServices } from "./previewServices";
 
 const services = createPreviewServices();
+const url = new URL(location.href);
+const requestedProfile = DEMO_PROFILES[url.searchParams.get("profile") ?? ""];
 
-void loadRequestedProfile(services).then(() => {
+if (requestedProfile) {
+  void loadDemoProfile(services, requestedProfile, url);
+} else {
   registerRootComponent(() => <App services={services} />);
-});
+}

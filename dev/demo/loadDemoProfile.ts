@@ -2,18 +2,16 @@ import { THEME_PREFERENCES } from "@halfmoon/engine";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "@/services/services";
 import { openDeviceDatabase } from "@/storage/openDeviceDatabase";
-import { DEMO_PROFILES } from "./profiles";
+import type { DemoProfile } from "./profiles";
 import { seedDiary } from "./seedDiary";
 import { seedHistory } from "./seedHistory";
 
-/**
- * Replaces the preview's data with the demo profile that `?profile=` names, in the theme that
- * `&theme=` names, and removes both parameters so that a reload keeps the data.
- */
-export async function loadRequestedProfile(services: Services): Promise<void> {
-  const url = new URL(location.href);
-  const profile = DEMO_PROFILES[url.searchParams.get("profile") ?? ""];
-  if (!profile) return;
+/** Replaces the preview's data with `profile`, then reloads `url` without its demo parameters. */
+export async function loadDemoProfile(
+  services: Services,
+  profile: DemoProfile,
+  url: URL,
+): Promise<void> {
   const theme = THEME_PREFERENCES.find((name) => name === url.searchParams.get("theme")) ?? "light";
 
   await AsyncStorage.multiRemove(["theme", "isOnboarded"]);
@@ -24,5 +22,5 @@ export async function loadRequestedProfile(services: Services): Promise<void> {
 
   url.searchParams.delete("profile");
   url.searchParams.delete("theme");
-  history.replaceState(null, "", url);
+  location.replace(url);
 }
