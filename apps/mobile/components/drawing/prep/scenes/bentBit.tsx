@@ -17,7 +17,7 @@ function BentHead({ angle }: { angle: number }): ReactNode {
 
 function BentBitArtwork(): ReactNode {
   return (
-    <G transform="translate(186 196) rotate(38) scale(1.5)">
+    <G transform="translate(200 176) rotate(52) scale(1.45)">
       <Stroke d="M0 20V-140" color={INK} width={1.3} opacity={0.55} isDashed />
       <G opacity={0.22}>
         <BentHead angle={-BEND_DEGREES} />
@@ -38,6 +38,6 @@ export const bentBit: PrepScene = {
   description:
     "A bit in the handpiece. Its shank has a kink, so the head sits off the center line and swings from side to side.",
   backdrop: BACKDROPS.sky,
-  thumbnailCrop: { x: 130, y: 0, size: 250 },
+  thumbnailCrop: { x: 150, y: 0, size: 250 },
   Artwork: BentBitArtwork,
 };

@@ -12,32 +12,30 @@ const GROOVED_PROFILE = {
 
 function BitAngleArtwork(): ReactNode {
   return (
-    <>
-      <G transform="translate(112 182) scale(1.36)">
-        <SideFinger skinTone="tan" />
-        <SideNail profile={GROOVED_PROFILE} color="#c2456b" />
-        <Stroke d="M20 -11L30 4L55 -17" color="#f8d3dd" width={2.5} />
-        <Speckles
-          cx={4}
-          cy={-30}
-          rx={34}
-          ry={24}
-          count={70}
-          size={1.6}
-          color="#c2456b"
-          opacity={0.7}
-          spread="cloud"
-        />
-        <EFile transform="translate(78 -65) rotate(-130)" head="barrel" ring="blue" />
-        <Stroke
-          d="M64 -22H170M122 -22A66 66 0 0 0 106 -64"
-          color={INK}
-          width={1.5}
-          opacity={0.65}
-          isDashed
-        />
-      </G>
-    </>
+    <G transform="translate(112 182) scale(1.36)">
+      <SideFinger skinTone="tan" />
+      <SideNail profile={GROOVED_PROFILE} color="#c2456b" />
+      <Stroke d="M20 -11L30 4L55 -17" color="#f8d3dd" width={2.5} />
+      <Speckles
+        cx={4}
+        cy={-30}
+        rx={34}
+        ry={24}
+        count={70}
+        size={1.6}
+        color="#c2456b"
+        opacity={0.7}
+        spread="cloud"
+      />
+      <EFile transform="translate(78 -65) rotate(-130)" head="barrel" ring="blue" />
+      <Stroke
+        d="M64 -22H170M122 -22A66 66 0 0 0 106 -64"
+        color={INK}
+        width={1.5}
+        opacity={0.65}
+        isDashed
+      />
+    </G>
   );
 }
 

@@ -45,6 +45,6 @@ export const bitRings: PrepScene = {
   description:
     "Three carbide bits in a stand. The barrel bit has a green ring, the cone bit a red ring, and the round-top bit a blue ring.",
   backdrop: BACKDROPS.blush,
-  thumbnailCrop: { x: 70, y: 10, size: 260 },
+  thumbnailCrop: { x: 35, y: -20, size: 330 },
   Artwork: BitRingsArtwork,
 };

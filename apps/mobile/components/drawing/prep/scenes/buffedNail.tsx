@@ -35,6 +35,6 @@ export const buffedNail: PrepScene = {
   description:
     "A bare nail shines like glass. The buffer block that was just used on it is marked 4000.",
   backdrop: BACKDROPS.sage,
-  thumbnailCrop: { x: 90, y: 20, size: 270 },
+  thumbnailCrop: { x: 0, y: -10, size: 380 },
   Artwork: BuffedNailArtwork,
 };

@@ -35,6 +35,6 @@ export const cureTime: PrepScene = {
   description:
     "Painted fingers have just left the lamp. The lamp is off, and its timer is set to 30 seconds. The label on the gel bottle reads: cure 60 seconds.",
   backdrop: BACKDROPS.blush,
-  thumbnailCrop: { x: 10, y: 60, size: 250 },
+  thumbnailCrop: { x: 4, y: -20, size: 390 },
   Artwork: CureTimeArtwork,
 };

@@ -42,6 +42,6 @@ export const disinfectantJar: PrepScene = {
   description:
     "Steel nippers and a pusher stand in a half-full jar of disinfectant. Their handles stick out of the liquid, and the lid is off. A timer shows ten minutes.",
   backdrop: BACKDROPS.lilac,
-  thumbnailCrop: { x: 20, y: 30, size: 280 },
+  thumbnailCrop: { x: -45, y: 20, size: 300 },
   Artwork: DisinfectantJarArtwork,
 };

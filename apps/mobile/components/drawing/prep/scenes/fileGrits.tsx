@@ -18,6 +18,6 @@ export const fileGrits: PrepScene = {
   description:
     "Three files lie beside a short, bare nail. The black square file is marked 80, the gray half-moon file 150, and the pink rounded file 240.",
   backdrop: BACKDROPS.sand,
-  thumbnailCrop: { x: 70, y: 120, size: 190 },
+  thumbnailCrop: { x: 0, y: 20, size: 295 },
   Artwork: FileGritsArtwork,
 };

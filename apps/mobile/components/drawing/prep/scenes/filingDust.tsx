@@ -7,7 +7,7 @@ import { DeskFan, SurgicalMask, Table } from "../parts/room";
 import { SoftSpot, Speckles, Stroke, WHITE } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
-const DUST_COLOR = "#8b7a78";
+const DUST_COLOR = "#7d6c6c";
 
 function FilingDustArtwork(): ReactNode {
   return (
@@ -15,7 +15,7 @@ function FilingDustArtwork(): ReactNode {
       <Table y={200} />
       <DeskFan transform="translate(68 226) scale(1.05)" />
       <SoftSpot cx={252} cy={116} rx={130} ry={104} color={WHITE} opacity={0.95} />
-      <SoftSpot cx={262} cy={112} rx={112} ry={88} color="#b9a6a2" opacity={0.6} />
+      <SoftSpot cx={262} cy={112} rx={112} ry={88} color="#b3a6a6" opacity={0.6} />
       <Stroke
         d="M136 78C166 78 186 66 204 44M142 106C180 108 214 92 238 62M136 134C166 138 190 134 212 122"
         color="#558c82"
@@ -32,8 +32,8 @@ function FilingDustArtwork(): ReactNode {
         cy={106}
         rx={124}
         ry={94}
-        count={420}
-        size={1.8}
+        count={520}
+        size={2.1}
         color={DUST_COLOR}
         opacity={0.7}
         spread="cloud"
@@ -58,6 +58,6 @@ export const filingDust: PrepScene = {
   description:
     "An e-file throws up a cloud of fine dust, and a desk fan blows it upward. A surgical mask lies on the table. Nothing draws the dust away.",
   backdrop: BACKDROPS.sky,
-  thumbnailCrop: { x: 10, y: 20, size: 290 },
+  thumbnailCrop: { x: -4, y: 20, size: 330 },
   Artwork: FilingDustArtwork,
 };

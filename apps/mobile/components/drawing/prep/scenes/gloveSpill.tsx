@@ -42,6 +42,6 @@ export const gloveSpill: PrepScene = {
   description:
     "A hand in a blue nitrile glove. Wet pink gel is smeared across two fingers and the back of the hand. An open gel bottle stands beside it.",
   backdrop: BACKDROPS.blush,
-  thumbnailCrop: { x: 80, y: 20, size: 240 },
+  thumbnailCrop: { x: 110, y: -4, size: 290 },
   Artwork: GloveSpillArtwork,
 };

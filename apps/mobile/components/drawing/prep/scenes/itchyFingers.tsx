@@ -64,6 +64,6 @@ export const itchyFingers: PrepScene = {
   description:
     "Three fingers with grown-out gel. The skin around every nail is dark red and swollen, with tiny blisters, cracks and peeling.",
   backdrop: BACKDROPS.sand,
-  thumbnailCrop: { x: 90, y: 50, size: 220 },
+  thumbnailCrop: { x: 60, y: 10, size: 280 },
   Artwork: ItchyFingersArtwork,
 };

@@ -56,6 +56,6 @@ export const lastLayer: PrepScene = {
   description:
     "Most of the blue gel has been filed thin, and a patch of bare nail shows in the middle. A carbide barrel bit is at the edge of the patch.",
   backdrop: BACKDROPS.lilac,
-  thumbnailCrop: { x: 40, y: 40, size: 230 },
+  thumbnailCrop: { x: 30, y: 50, size: 260 },
   Artwork: LastLayerArtwork,
 };

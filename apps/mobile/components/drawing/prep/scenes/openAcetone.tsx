@@ -27,6 +27,6 @@ export const openAcetone: PrepScene = {
   description:
     "On the table, an open bottle of acetone with a flammable symbol stands next to a burning candle. Vapor drifts from the bottle. The window is open.",
   backdrop: BACKDROPS.sand,
-  thumbnailCrop: { x: 50, y: 60, size: 270 },
+  thumbnailCrop: { x: 30, y: 20, size: 330 },
   Artwork: OpenAcetoneArtwork,
 };

@@ -20,7 +20,7 @@ function SideWallArtwork(): ReactNode {
           <Stroke d="M46 -160L29 -122L50 -108" color="#fbe0e8" width={7} opacity={0.8} />
         </Nail>
         <NailFile
-          transform="translate(35 -125) rotate(-56) scale(0.72) translate(135 25)"
+          transform="translate(43 -134) rotate(-56) scale(0.72) translate(135 25)"
           variant="black"
           grit={150}
         />
@@ -50,6 +50,6 @@ export const sideWall: PrepScene = {
   description:
     "A long extension seen from above. The corner of a file digs into its right side where the nail leaves the finger, and has cut a notch there. The left side is straight.",
   backdrop: BACKDROPS.sky,
-  thumbnailCrop: { x: 90, y: 50, size: 230 },
+  thumbnailCrop: { x: 50, y: 20, size: 270 },
   Artwork: SideWallArtwork,
 };

@@ -58,6 +58,6 @@ export const usedTools: PrepScene = {
   description:
     "Four dusty tools lie on a towel: an emery file, a foam buffer, a wood stick and a steel cuticle pusher.",
   backdrop: BACKDROPS.sky,
-  thumbnailCrop: { x: 60, y: 50, size: 250 },
+  thumbnailCrop: { x: 20, y: -12, size: 360 },
   Artwork: UsedToolsArtwork,
 };
