@@ -18,7 +18,7 @@ export const designSchema = z.strictObject({
   skinTone: skinToneSchema,
   /** Tints the ground behind the hand. */
   backdropHex: hexSchema,
-  /** Colors and tools. */
+  /** Colors and tools, in display order. */
   materialIds: z.array(idSchema),
   /** Brush drills that teach the design's hand-painted strokes. */
   drillIds: z.array(idSchema).min(1).optional(),

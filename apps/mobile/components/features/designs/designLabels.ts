@@ -15,3 +15,9 @@ export const DIFFICULTY_LABELS: Record<Design["difficulty"], string> = {
   2: "Medium",
   3: "Hard",
 };
+
+export const LENGTH_LABELS: Record<Design["length"], string> = {
+  short: "Short",
+  medium: "Medium",
+  long: "Long",
+};

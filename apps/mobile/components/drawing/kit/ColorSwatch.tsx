@@ -1,0 +1,59 @@
+import type { DesignLayer, KitItem } from "@halfmoon/content";
+import { getShapeGeometry } from "@halfmoon/engine";
+import type { ReactNode } from "react";
+import { Drawing } from "../Drawing";
+import { Layer } from "../design/Layer";
+import { Nail, NailFill } from "../Nail";
+
+const GEOMETRY = getShapeGeometry("oval", 165);
+const VIEW_BOX = { x: -105, y: -187, width: 210, height: 210 };
+
+/** Returns a ground and a layer that together show what `item` does on a nail. */
+function getSample({ id, group, finish }: KitItem): { groundHex?: string; layer: DesignLayer } {
+  const base = { stepIndex: 0, itemId: id };
+  if (group === "gels") return { layer: { ...base, type: "coat" } };
+  if (id.endsWith("-stamping")) {
+    return {
+      groundHex: id === "black-stamping" ? "#e9dcd6" : "#6f6874",
+      layer: { ...base, type: "pattern", motif: "sparkle", radius: 19, spacing: [48, 28] },
+    };
+  }
+  if (finish === "glitter") {
+    return { groundHex: "#efd291", layer: { ...base, type: "glitter", endY: 120, count: 240 } };
+  }
+  if (finish === "magnetic") {
+    return {
+      groundHex: "#10302a",
+      layer: { ...base, type: "magnet", from: [-56, -134], to: [56, -32] },
+    };
+  }
+  if (finish === "ink") {
+    return {
+      groundHex: "#ffffff",
+      layer: {
+        ...base,
+        type: "motif",
+        motif: "blot",
+        opacity: 0.55,
+        placements: [
+          [10, -112, 40],
+          [-12, -42, 30, 120],
+        ],
+      },
+    };
+  }
+  return { layer: { ...base, type: "chrome" } };
+}
+
+/** A sample tip painted with one color or effect. */
+export function ColorSwatch({ item }: { item: KitItem }): ReactNode {
+  const { groundHex, layer } = getSample(item);
+  return (
+    <Drawing viewBox={VIEW_BOX}>
+      <Nail geometry={GEOMETRY}>
+        {groundHex && <NailFill fill={groundHex} />}
+        <Layer layer={layer} item={item} nailLength={GEOMETRY.length} seed={1} />
+      </Nail>
+    </Drawing>
+  );
+}
