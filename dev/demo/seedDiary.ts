@@ -1,3 +1,66 @@
+import type { Design } from "@halfmoon/content";
+import type { DiaryEntry } from "@halfmoon/engine";
+import { getPhotoDirectoryUri, getPhotoUri } from "@/services/photos/photoFiles";
 import type { Services } from "@/services/services";
+import { awardBadges } from "@/state/badges";
+import { drawSamplePhoto, getSampleDesigns } from "../standIns/photos/samplePhotos";
 
-export async function seedDiary(_services: Services, _entryCount: number): Promise<void> {}
+const PHOTO_HEIGHT = 1200;
+const MILLISECONDS_PER_HOUR = 3_600_000;
+const HOURS_BETWEEN_ENTRIES = 25;
+
+const NOTES = [
+  "Thinner coats this time, and nothing ran into the side walls. Next time I’ll cap the edges.",
+  "My left hand is finally catching up.",
+  "",
+  "Took 50 minutes. Resting my little finger on the table kept the brush steady.",
+  "Too close to the cuticle on the ring finger.",
+];
+
+/** Replaces the preview's files, and adds `entryCount` entries, about one a day. */
+export async function seedDiary(services: Services, entryCount: number): Promise<void> {
+  const { files, repository, clock, createId } = services;
+  await files.delete(getPhotoDirectoryUri(files));
+  await files.delete(files.getUri("cache"));
+  if (entryCount === 0) return;
+
+  const sampleDesigns = getSampleDesigns();
+  const getSampleUri = (design: Design | null): string =>
+    files.getUri("cache", design?.id ?? "bare");
+  for (const design of [null, ...sampleDesigns]) {
+    await files.write(getSampleUri(design), await drawSamplePhoto(design, PHOTO_HEIGHT));
+  }
+
+  async function copySample(design: Design | null): Promise<string> {
+    const fileName = `${createId()}.jpg`;
+    await files.copyFile(getSampleUri(design), getPhotoUri(files, fileName));
+    return fileName;
+  }
+
+  const now = clock.getNow();
+  async function createEntry(index: number): Promise<DiaryEntry> {
+    const design = sampleDesigns[index % sampleDesigns.length] ?? null;
+    const age = (index + 1) * HOURS_BETWEEN_ENTRIES * MILLISECONDS_PER_HOUR;
+    const createdAt = new Date(now.getTime() - age).toISOString();
+    const [beforeUri, afterUri] = await Promise.all([copySample(null), copySample(design)]);
+    const note = NOTES[index % NOTES.length] ?? "";
+    return {
+      id: createId(),
+      beforeUri,
+      afterUri,
+      note,
+      designId: design?.id ?? null,
+      createdAt,
+      updatedAt: createdAt,
+    };
+  }
+
+  const entries = await Promise.all(
+    Array.from({ length: entryCount }, (_, index) => createEntry(index)),
+  );
+  await files.delete(files.getUri("cache"));
+  await repository.write(async (tables) => {
+    await Promise.all(entries.map((entry) => tables.diary.saveEntry(entry)));
+    await awardBadges(tables, now.toISOString());
+  });
+}

@@ -2,7 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { createStore, del, get, set } from "idb-keyval";
 import type { PhotoServices } from "@/services/photos";
 import type { Switches } from "../../switches";
+import { BrowserFileImage } from "./BrowserFileImage";
 import { createFileSystemStandIn } from "./fileSystem";
+import { createCanvasImageEncoder } from "./imageEncoder";
+import { createPickerStandIn } from "./picker";
+import { drawNextPickedPhoto } from "./samplePhotos";
 import { openShareDialog } from "./shareDialog";
 import { createSharingStandIn } from "./sharing";
 
@@ -22,5 +26,8 @@ export function createPhotoStandIns(switches: Switches): PhotoServices {
   return {
     files,
     sharing: createSharingStandIn({ files, switches, openSheet: openShareDialog }),
+    photoPicker: createPickerStandIn({ files, switches, createPhoto: drawNextPickedPhoto }),
+    imageEncoder: createCanvasImageEncoder(files),
+    FileImage: BrowserFileImage,
   };
 }

@@ -1,4 +1,5 @@
 import type { FileSystem } from "./fileSystem";
+import { createSerialQueue, type SerialQueue } from "./serialQueue";
 
 /** Matches the name of a stored photo: a lowercase UUID and `.jpg`, without a path. */
 export const PHOTO_FILE_NAME_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.jpg$/;
@@ -17,15 +18,18 @@ export function getThumbnailDirectoryUri(files: FileSystem): string {
   return files.getUri("cache", "thumbnails");
 }
 
-let lockQueueTail: Promise<unknown> = Promise.resolve();
+export function getThumbnailUri(files: FileSystem, fileName: string): string {
+  return `${getThumbnailDirectoryUri(files)}/${fileName}`;
+}
+
+/** Holds the before-and-after image that was shared last. */
+export function getShareDirectoryUri(files: FileSystem): string {
+  return files.getUri("cache", "sharedImages");
+}
 
 /**
  * Serializes every operation that changes photo files together with the rows that name them, so
  * that no cleanup deletes a file whose row is about to be written. The lock is not reentrant.
  * Take it before a repository operation, never inside one.
  */
-export function runWithPhotoLock<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lockQueueTail.then(operation);
-  lockQueueTail = Promise.allSettled([result]);
-  return result;
-}
+export const runWithPhotoLock: SerialQueue = createSerialQueue();

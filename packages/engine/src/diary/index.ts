@@ -1,1 +1,3 @@
+export * from "./draft.ts";
 export * from "./entry.ts";
+export * from "./note.ts";
