@@ -3,6 +3,7 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import { Ionicons } from "@react-native-vector-icons/ionicons";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Circle, Rect } from "react-native-svg";
 import type { IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/theme/useTheme";
 import { NailFill } from "./Nail";
@@ -29,20 +30,40 @@ interface BadgeEmblemProps {
   badgeId: BadgeId;
   height: number;
   isLocked?: boolean;
+  /** Progress toward a locked badge, from 0 to 1. Drawn as a sheer coat from the cuticle. */
+  fraction?: number;
 }
 
-export function BadgeEmblem({ badgeId, height, isLocked = false }: BadgeEmblemProps): ReactNode {
+export function BadgeEmblem({
+  badgeId,
+  height,
+  isLocked = false,
+  fraction = 0,
+}: BadgeEmblemProps): ReactNode {
   const { colors } = useTheme();
   const { icon, polishHex } = EMBLEMS[badgeId];
+  const coatLength = fraction * EMBLEM_GEOMETRY.length;
   return (
     <View aria-hidden>
       <NailSwatch geometry={EMBLEM_GEOMETRY} height={height}>
         <NailFill fill={isLocked ? colors.border : polishHex} />
+        {isLocked ? (
+          <Rect
+            x={-70}
+            y={-coatLength}
+            width={140}
+            height={coatLength}
+            fill={polishHex}
+            fillOpacity={0.35}
+          />
+        ) : (
+          <Circle cy={6} r={36} fill="#fff6ec" fillOpacity={0.85} />
+        )}
       </NailSwatch>
       <View style={styles.icon}>
         <Ionicons
           name={icon}
-          size={height * 0.3}
+          size={height * 0.27}
           color={isLocked ? colors.textSecondary : "#ffffff"}
         />
       </View>

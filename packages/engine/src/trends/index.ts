@@ -1,1 +1,3 @@
-export {};
+export * from "./accuracyTrend.ts";
+export * from "./frequentShapeError.ts";
+export * from "./weekDates.ts";

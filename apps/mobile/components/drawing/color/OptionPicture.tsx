@@ -47,7 +47,7 @@ function ThreeNails({
       <NailFill fill={hex} />
     </Nail>
   ));
-  const viewBox = { x: -240, y: -geometry.length - 24, width: 480, height: geometry.length + 130 };
+  const viewBox = { x: -250, y: -geometry.length - 24, width: 500, height: geometry.length + 130 };
   return (
     <Drawing viewBox={viewBox}>
       <Hand skinTone={skinTone} left={left} middle={middle} right={right} />

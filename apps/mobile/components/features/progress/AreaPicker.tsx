@@ -1,0 +1,66 @@
+import type { TaskType } from "@halfmoon/content";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Trends } from "@/state/trends";
+import { radius, spacing } from "@/theme/tokens";
+import { createThemedStyles, useStyles } from "@/theme/useTheme";
+import { TRAINER_TYPES } from "../task/areas";
+
+const SHORT_NAMES: Record<TaskType, string> = {
+  shape: "Shapes",
+  mistake: "Mistakes",
+  color: "Color",
+  prep: "Prep",
+};
+
+interface AreaPickerProps {
+  accuracy: Trends["accuracy"];
+  selectedArea: TaskType;
+  onSelect: (area: TaskType) => void;
+}
+
+/** Shows every area's current score, and selects the one to chart. */
+export function AreaPicker({ accuracy, selectedArea, onSelect }: AreaPickerProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View role="radiogroup" aria-label="Skill area" style={styles.picker}>
+      {TRAINER_TYPES.map((area) => {
+        const trend = accuracy[area];
+        const score = trend && `${trend.latest.score}%`;
+        const isSelected = area === selectedArea;
+        return (
+          <Touchable
+            key={area}
+            role="radio"
+            label={`${SHORT_NAMES[area]}, ${score ?? "no score yet"}`}
+            aria-checked={isSelected}
+            onPress={() => onSelect(area)}
+            style={[styles.area, isSelected && styles.selected]}
+          >
+            <Text variant="subheading" color={isSelected ? "background" : "textPrimary"}>
+              {score ?? "–"}
+            </Text>
+            <Text variant="label" color={isSelected ? "background" : "textSecondary"}>
+              {SHORT_NAMES[area]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  picker: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs + 2 },
+  area: {
+    flexGrow: 1,
+    minWidth: "22%",
+    alignItems: "center",
+    paddingVertical: spacing.xs + 2,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selected: { backgroundColor: colors.textPrimary },
+}));
