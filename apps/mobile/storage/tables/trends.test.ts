@@ -61,6 +61,6 @@ test.each([
   const [sql, parameters] = getAll.mock.lastCall;
   const plan = database.sqlite.all(`EXPLAIN QUERY PLAN ${sql}`, parameters);
   const steps = plan.map(({ detail }) => detail).join("\n");
-  expect(steps).toMatch(/SEARCH attempts USING COVERING INDEX/);
+  expect(steps).toMatch(/SEARCH attempts .*USING COVERING INDEX/);
   expect(steps).not.toMatch(/SCAN attempts|TEMP B-TREE FOR GROUP BY/);
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PaintersWheel } from "@/components/drawing/color/PaintersWheel";
 import { Text } from "@/components/ui/Text";
+import { lightColors } from "@/theme/colors";
 import { radius, spacing } from "@/theme/tokens";
 import type { FigureProps } from "./figureProps";
 
@@ -56,6 +57,8 @@ const styles = StyleSheet.create({
     height: 44,
     flexDirection: "row",
     borderRadius: spacing.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: lightColors.textSecondary,
     overflow: "hidden",
   },
   centered: { alignItems: "center", justifyContent: "center" },
