@@ -1,6 +1,6 @@
 import type { BadgeId, Design, SelfCheckItem, TaskType, TypedTask } from "@halfmoon/content";
 import type { TaskRecords } from "../userData.ts";
-import { isTaskComplete } from "./completion.ts";
+import { countCompleteTasks, isTaskComplete } from "./completion.ts";
 
 export interface BadgeFacts {
   tasks: readonly TypedTask[];
@@ -21,9 +21,11 @@ export interface BadgeProgress {
 
 const STEADY_HAND_SCORE = 95;
 
-function countCompleteTasks({ tasks, taskRecords }: BadgeFacts, taskType: TaskType): number {
-  return tasks.filter(({ type, task }) => type === taskType && isTaskComplete(taskRecords[task.id]))
-    .length;
+function countCompleteTasksOfType({ tasks, taskRecords }: BadgeFacts, taskType: TaskType): number {
+  return countCompleteTasks(
+    tasks.filter(({ type }) => type === taskType),
+    taskRecords,
+  );
 }
 
 function getShapeBestScores({ tasks, taskRecords }: BadgeFacts): number[] {
@@ -54,9 +56,9 @@ export function calculateBadgeProgress(facts: BadgeFacts): Record<BadgeId, Badge
     monthStreak: { current: facts.streak, required: 30 },
     fiveShapes: { current: countCompleteShapes(facts), required: 5 },
     steadyHand: { current: Math.max(0, ...getShapeBestScores(facts)), required: STEADY_HAND_SCORE },
-    sharpEye: { current: countCompleteTasks(facts, "mistake"), required: 15 },
-    colorSense: { current: countCompleteTasks(facts, "color"), required: 30 },
-    safeHands: { current: countCompleteTasks(facts, "prep"), required: 20 },
+    sharpEye: { current: countCompleteTasksOfType(facts, "mistake"), required: 15 },
+    colorSense: { current: countCompleteTasksOfType(facts, "color"), required: 30 },
+    safeHands: { current: countCompleteTasksOfType(facts, "prep"), required: 20 },
     finishedDesign: { current: countFinishedDesigns(facts), required: 1 },
     firstPhoto: { current: facts.diaryEntryCount, required: 1 },
     portfolio: { current: facts.diaryEntryCount, required: 10 },
