@@ -11,6 +11,7 @@ import { useSession } from "@/state/session";
 import { useLastClockReading, useToday } from "@/state/today";
 import { LevelCard } from "./LevelCard";
 import { SessionCard } from "./SessionCard";
+import { StarterSetSection } from "./StarterSetSection";
 
 function getGreeting(hour: number): string {
   if (hour < 5 || hour >= 18) return "Good evening";
@@ -37,10 +38,11 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen isTab header={<TabHeader title={greeting} actions={actions} />}>
       <QueryContent query={query}>
-        {({ progress, sessionDetails }) => (
+        {({ progress, sessionDetails, starterSet }) => (
           <>
             <LevelCard progress={progress} />
             <SessionCard details={sessionDetails} />
+            <StarterSetSection starterSet={starterSet} />
           </>
         )}
       </QueryContent>

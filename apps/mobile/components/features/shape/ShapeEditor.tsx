@@ -12,7 +12,7 @@ import { useTheme } from "@/theme/useTheme";
 import { TaskCanvas } from "../task/TaskFrame";
 import { EditableNail } from "./EditableNail";
 import { calculateEditorLayout } from "./editorLayout";
-import { buildLeaderLines } from "./leaderLines";
+import { buildCornerTrack, buildLeaderLines } from "./leaderLines";
 import { ShapeHandle } from "./ShapeHandle";
 
 interface ShapeEditorProps {
@@ -64,9 +64,19 @@ function MeasuredEditor({ task, values, size }: ShapeEditorProps & { size: Size 
   const leaderProps = useAnimatedProps(() => ({
     d: buildLeaderLines(parameters, values.get(), layout),
   }));
+  const trackProps = useAnimatedProps(() => ({ d: buildCornerTrack(values.get(), layout) }));
   return (
     <>
       <Drawing viewBox={viewBox}>
+        {parameters.includes("corner") && (
+          <AnimatedPath
+            animatedProps={trackProps}
+            stroke={colors.accent}
+            strokeOpacity={0.16}
+            strokeWidth={6 / scale}
+            strokeLinecap="round"
+          />
+        )}
         {parameters.includes("length") && <WidthRuler viewBox={viewBox} scale={scale} />}
         <Finger skinTone={skinTone} />
         <EditableNail task={task} values={values} />

@@ -1,6 +1,7 @@
 import type { ShapeGuide } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
+import { spacing } from "@/theme/tokens";
 import { TaskCanvas, TaskFrame } from "../task/TaskFrame";
 import { ShapeFeatures } from "./ShapeFeatures";
 import { ShapePicture } from "./ShapePicture";
@@ -21,7 +22,7 @@ export function ShapeIntroduction({
       actions={
         <>
           <ShapeFeatures guide={guide} />
-          <Button label="Try it" onPress={onContinue} />
+          <Button label="Try it" onPress={onContinue} style={{ marginTop: spacing.sm }} />
         </>
       }
     >

@@ -5,7 +5,7 @@ import { buildGlossPath } from "@/components/drawing/nailShading";
 import { convertToDrawingPoint } from "@/components/drawing/viewBoxMapping";
 import { findNonWorkletCaptures } from "@/test/worklets";
 import { calculateEditorLayout, getDragTravel, getHandleCenter } from "./editorLayout";
-import { buildLeaderLines } from "./leaderLines";
+import { buildCornerTrack, buildLeaderLines } from "./leaderLines";
 
 const PARAMETERS = ["sideL", "sideR", "length", "apexY", "corner"];
 const PROPERTY_OPTIONS = { seed: 20_260_610, numRuns: 500 };
@@ -80,7 +80,7 @@ test("one tolerance is at least 20 pt of finger travel", () => {
   );
 });
 
-test.each([getHandleCenter, buildLeaderLines, buildNailOutline, buildGlossPath])(
+test.each([getHandleCenter, buildCornerTrack, buildLeaderLines, buildNailOutline, buildGlossPath])(
   "%p calls only worklets",
   (worklet) => {
     expect(findNonWorkletCaptures(worklet)).toEqual([]);

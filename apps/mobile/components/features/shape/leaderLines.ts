@@ -31,6 +31,13 @@ function getAnchorPoint(
   }
 }
 
+/** Returns the track of the corner handle in nail units, which shows that it slides sideways. */
+export function buildCornerTrack(values: ShapeValues, layout: EditorLayout): string {
+  "worklet";
+  const start = getHandleCenter("corner", { ...values, corner: 1 }, layout);
+  return `M${formatPoint(convertToDrawingPoint(start, layout))}h${layout.trackLength / layout.scale}`;
+}
+
 /** Returns one path, in nail units, that joins each handle to the edge that it moves. */
 export function buildLeaderLines(
   parameters: ShapeParameter[],

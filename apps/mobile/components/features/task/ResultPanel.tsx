@@ -113,13 +113,15 @@ const themedStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
   },
   scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   verdict: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
   buttons: {
     flexDirection: "row",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
 }));

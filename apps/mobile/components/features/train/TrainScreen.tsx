@@ -1,17 +1,14 @@
-import { getTasksOfType, type TaskType } from "@halfmoon/content";
-import { isTaskComplete, type TaskRecords } from "@halfmoon/engine";
+import { getTasksOfType } from "@halfmoon/content";
+import { countCompleteTasks } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useTaskRecords } from "@/state/taskRecords";
+import { BrushSection } from "../brush/BrushSection";
 import { AREA_PRESENTATIONS, TRAINER_TYPES } from "../task/areas";
 import { TrainerCard } from "./TrainerCard";
-
-export function countCompleteTasks(type: TaskType, taskRecords: TaskRecords): number {
-  return getTasksOfType(type).filter(({ task }) => isTaskComplete(taskRecords[task.id])).length;
-}
 
 export function TrainScreen(): ReactNode {
   return (
@@ -22,13 +19,14 @@ export function TrainScreen(): ReactNode {
             <TrainerCard
               key={type}
               {...AREA_PRESENTATIONS[type]}
-              completeCount={countCompleteTasks(type, taskRecords)}
+              completeCount={countCompleteTasks(getTasksOfType(type), taskRecords)}
               totalCount={getTasksOfType(type).length}
               onPress={() => router.push(`/trainer/${type}`)}
             />
           ))
         }
       </QueryContent>
+      <BrushSection />
     </Screen>
   );
 }
