@@ -7,15 +7,18 @@ import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("softSquare");
 const BUBBLES = [
-  { x: 14, y: -133, radius: 5.4 },
-  { x: 29, y: -124, radius: 4.2 },
-  { x: 26, y: -142, radius: 3.2 },
-  { x: 11, y: -117, radius: 3.4 },
-  { x: 21, y: -111, radius: 2.2 },
-  { x: 1, y: -127, radius: 2.3 },
-  { x: 37, y: -135, radius: 2 },
-  { x: 10, y: -146, radius: 1.9 },
-  { x: 20, y: -122, radius: 1.5 },
+  { x: 15, y: -133, radius: 3.8 },
+  { x: 29, y: -124, radius: 3.1 },
+  { x: 26, y: -142, radius: 2.5 },
+  { x: 11, y: -118, radius: 2.6 },
+  { x: 22, y: -110, radius: 1.8 },
+  { x: 1, y: -128, radius: 1.9 },
+  { x: 37, y: -134, radius: 1.6 },
+  { x: 10, y: -146, radius: 1.6 },
+  { x: 20, y: -123, radius: 1.4 },
+  { x: 21, y: -136, radius: 1.2 },
+  { x: 33, y: -114, radius: 1.3 },
+  { x: 18, y: -150, radius: 1.1 },
 ];
 
 function BubbledNail({ hasFlaw }: FlawNailProps): ReactNode {

@@ -7,7 +7,7 @@ import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDraw
 
 const GEOMETRY = getShapeGeometry("square");
 const BROKEN_EDGE =
-  "M-53 -135L-46 -137L-43 -142L-36 -141L-31 -146L-30 -151L-22 -152L-18 -158L-12 -159L-8 -168";
+  "M-53 -143L-47 -144Q-44 -137 -38 -139L-33 -141L-31 -147Q-25 -145 -22 -150L-20 -156L-13 -158Q-11 -163 -7 -167";
 const BARE_CORNER = `${BROKEN_EDGE}H-53Z`;
 const SCUFFS = "M-44 -151L-38 -157M-38 -150L-34 -154M-28 -159L-25 -162";
 
@@ -17,18 +17,23 @@ function ChippedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
       <NailFill fill="#c0182f" />
       {hasFlaw && (
         <>
-          <Path d={BROKEN_EDGE} {...LINE_PROPS} stroke="#ee7f88" strokeWidth={3.4} />
+          <Path
+            d={BROKEN_EDGE}
+            {...LINE_PROPS}
+            stroke="#f0959c"
+            strokeOpacity={0.55}
+            strokeWidth={2.4}
+          />
           <Path d={BARE_CORNER} fill={SKIN_PALETTES[skinTone].freeEdge} />
           <Path d={BARE_CORNER} fill="#d9a58c" fillOpacity={0.3} />
           <Path
             d={BROKEN_EDGE}
             {...LINE_PROPS}
-            stroke="#5e0a16"
-            strokeOpacity={0.2}
-            strokeWidth={2.5}
-            transform="translate(-1 -1.4)"
+            stroke="#7d0d1d"
+            strokeOpacity={0.35}
+            strokeWidth={1.6}
+            transform="translate(-0.4 -0.6)"
           />
-          <Path d={BROKEN_EDGE} {...LINE_PROPS} stroke="#7d0d1d" strokeWidth={1.3} />
           <Path d={SCUFFS} {...LINE_PROPS} stroke="#b9927c" strokeOpacity={0.5} strokeWidth={0.6} />
         </>
       )}

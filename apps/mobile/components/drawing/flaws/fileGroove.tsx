@@ -5,11 +5,12 @@ import { BareNail } from "../BareNail";
 import { Nail } from "../Nail";
 import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
 
-const GEOMETRY = getShapeGeometry("oval", 146);
-const SORE_AREA = "M-26 -47C-10 -42 24 -42 42 -54C34 -26 -12 -22 -26 -47Z";
-const GROOVE = "M-24 -45C-8 -35 24 -36 40 -51C28 -29 -10 -27 -24 -45Z";
-const GROOVE_WALL = "M-20 -42C-6 -36 22 -36 37 -48";
-const GROOVE_LIP = "M-19 -38C-4 -27 22 -29 35 -42";
+const GEOMETRY = { ...getShapeGeometry("softSquare", 146), cornerRounding: 0.8 };
+const GROOVE = "M-8 -36C12 -35 32 -40 42 -60C38 -36 16 -28 -8 -36Z";
+const BIT_MARKS =
+  "M2 -29Q13 -27 23 -31M27 -32Q35 -37 39 -44M4 -41Q14 -41 21 -44M25 -45Q31 -49 34 -54";
+/** Stacked translucent strokes stand in for a blur. */
+const FLUSH_WIDTHS = [15, 12, 9, 6.5, 4, 1.5];
 
 function PreppedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
   return (
@@ -17,28 +18,24 @@ function PreppedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
       <BareNail skinTone={skinTone} />
       {hasFlaw && (
         <>
+          {FLUSH_WIDTHS.map((width) => (
+            <Path
+              key={width}
+              d={GROOVE}
+              fill="#d9534f"
+              fillOpacity={0.06}
+              stroke="#d9534f"
+              strokeOpacity={0.07}
+              strokeWidth={width}
+              strokeLinejoin="round"
+            />
+          ))}
           <Path
-            d={SORE_AREA}
-            fill="#d9534f"
-            fillOpacity={0.12}
-            stroke="#d9534f"
-            strokeOpacity={0.08}
-            strokeWidth={4}
-          />
-          <Path d={GROOVE} fill="#cf4a48" fillOpacity={0.75} />
-          <Path
-            d={GROOVE_WALL}
-            {...LINE_PROPS}
-            stroke="#9e2f30"
-            strokeOpacity={0.5}
-            strokeWidth={0.8}
-          />
-          <Path
-            d={GROOVE_LIP}
+            d={BIT_MARKS}
             {...LINE_PROPS}
             stroke="#ffffff"
-            strokeOpacity={0.6}
-            strokeWidth={0.9}
+            strokeOpacity={0.45}
+            strokeWidth={0.6}
           />
         </>
       )}

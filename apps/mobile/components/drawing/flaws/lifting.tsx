@@ -8,10 +8,9 @@ const GEOMETRY = getShapeGeometry("oval", 172);
 const RAISED_EDGE = "M-49 -39C-46 -12 -26 -1 4 -1";
 /** Translucent layers, from the widest to the narrowest, that cloud the color toward the edge. */
 const AIR_POCKETS = [
-  "M-52 -43C-44 -42 -39 -38 -33 -34C-27 -31 -20 -31 -14 -25C-8 -19 2 -14 8 2H-52Z",
-  "M-52 -41C-44 -39 -39 -35 -34 -31C-28 -27 -21 -28 -15 -22C-9 -16 0 -12 6 2H-52Z",
-  "M-52 -38C-44 -34 -39 -27 -32 -23C-26 -20 -21 -19 -16 -15C-10 -11 -3 -8 3 2H-52Z",
-  "M-52 -34C-42 -24 -34 -15 -20 -10C-12 -7 -5 -4 0 2H-52Z",
+  "M-52 -43C-46 -43 -42 -38 -36 -37C-29 -36 -27 -31 -21 -30C-14 -29 -12 -22 -7 -19C0 -15 5 -9 8 2H-52Z",
+  "M-52 -42C-46 -41 -42 -36 -36 -35C-30 -33 -28 -29 -22 -28C-16 -26 -13 -20 -8 -17C-2 -13 4 -8 7 2H-52Z",
+  "M-52 -39C-44 -35 -39 -29 -32 -26C-26 -23 -21 -21 -16 -16C-10 -12 -2 -8 4 2H-52Z",
 ];
 const GAP = "M-50 -42C-50 -8 -26 6 6 0C-26 -1 -46 -11 -50 -42Z";
 
@@ -21,7 +20,7 @@ function LiftedNail({ hasFlaw }: FlawNailProps): ReactNode {
       <Nail geometry={GEOMETRY}>
         <NailFill fill="#7b4470" />
         {hasFlaw &&
-          AIR_POCKETS.map((path) => <Path key={path} d={path} fill="#f3e3ea" fillOpacity={0.24} />)}
+          AIR_POCKETS.map((path) => <Path key={path} d={path} fill="#f3e3ea" fillOpacity={0.22} />)}
       </Nail>
       {hasFlaw && (
         <>
@@ -30,7 +29,7 @@ function LiftedNail({ hasFlaw }: FlawNailProps): ReactNode {
             d={RAISED_EDGE}
             {...LINE_PROPS}
             stroke="#fff6fa"
-            strokeOpacity={0.8}
+            strokeOpacity={0.55}
             strokeWidth={1}
             transform="translate(0.6 -0.8)"
           />

@@ -7,8 +7,10 @@ import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDraw
 
 const GEOMETRY = getShapeGeometry("oval", 178);
 const RECEDED_EDGE =
-  "M-43 -144C-36 -148 -34 -156 -26 -159C-19 -162 -14 -158 -7 -161C0 -164 6 -166 13 -162C19 -159 24 -160 29 -155C34 -150 37 -146 43 -144";
-const BARE_RIM = `${RECEDED_EDGE}V-190H-43Z`;
+  "M-42 -146C-35 -149 -33 -157 -26 -161C-19 -165 -14 -162 -7 -165C0 -168 5 -167 11 -164C17 -161 22 -163 28 -158C33 -154 36 -148 42 -146";
+const BARE_RIM = `${RECEDED_EDGE}V-190H-42Z`;
+const LIP_GLOSS =
+  "M-31 -151Q-26 -160 -16 -159Q-25 -157 -31 -151ZM-7 -160Q1 -166 9 -160Q1 -163 -7 -160Z";
 
 function ShrunkenNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
   return (
@@ -19,26 +21,33 @@ function ShrunkenNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
           <Path
             d={RECEDED_EDGE}
             {...LINE_PROPS}
-            stroke="#1d4c36"
-            strokeOpacity={0.7}
-            strokeWidth={11}
+            stroke="#17402d"
+            strokeOpacity={0.2}
+            strokeWidth={12}
           />
           <Path
             d={RECEDED_EDGE}
             {...LINE_PROPS}
-            stroke="#ffffff"
-            strokeOpacity={0.35}
-            strokeWidth={1.1}
-            transform="translate(0 3.2)"
+            stroke="#17402d"
+            strokeOpacity={0.25}
+            strokeWidth={6}
           />
+          <Path d={LIP_GLOSS} fill="#ffffff" fillOpacity={0.5} />
           <Path d={BARE_RIM} fill={SKIN_PALETTES[skinTone].freeEdge} />
           <Path d={BARE_RIM} fill="#b9a27e" fillOpacity={0.25} />
           <Path
             d={RECEDED_EDGE}
             {...LINE_PROPS}
             stroke="#2f6b4f"
-            strokeOpacity={0.28}
+            strokeOpacity={0.16}
             strokeWidth={5}
+          />
+          <Path
+            d={RECEDED_EDGE}
+            {...LINE_PROPS}
+            stroke="#2f6b4f"
+            strokeOpacity={0.3}
+            strokeWidth={2}
           />
         </>
       )}

@@ -5,10 +5,9 @@ import { Nail, NailFill } from "../Nail";
 import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("ballerina", 212);
-const CRACK =
-  "M52 -111L42 -114L37 -110L29 -115L23 -113L15 -118L8 -117M29 -115L25 -122L20 -125M37 -110L33 -104";
-const OPEN_END = "M52 -114L42 -115L37 -111L29 -115L37 -109L42 -112L52 -108Z";
-const STRESS_MARK = "M52 -121C40 -123 28 -122 16 -118C26 -108 38 -103 52 -102Z";
+const CRACK = "M52 -114L43 -116L38 -114L30 -117L24 -116L16 -120L10 -120M30 -117L25 -122";
+const OPEN_END = "M52 -116.5L43 -116.8L38 -114.4L32 -116L38 -113.4L43 -114.8L52 -112Z";
+const STRESS_MARK = "M52 -120C40 -122 28 -121 12 -120C26 -113 38 -110 52 -109Z";
 
 function CrackedNail({ hasFlaw }: FlawNailProps): ReactNode {
   return (

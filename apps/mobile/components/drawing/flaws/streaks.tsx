@@ -9,25 +9,26 @@ const GEOMETRY = getShapeGeometry("softSquare", 168);
 type BrushMark = readonly [x: number, startY: number, endY: number, width: number];
 
 const THIN_PATCHES: BrushMark[] = [
-  [8, -20, -82, 9],
-  [21, -16, -88, 11],
-  [35, -24, -82, 8],
+  [13, -14, -84, 12],
+  [24, -14, -89, 14],
+  [36, -24, -86, 12],
 ];
 const BRISTLE_LINES: BrushMark[] = [
-  [0, -30, -72, 1.4],
-  [6, -20, -80, 2.6],
-  [10, -28, -85, 1.2],
-  [17, -16, -76, 1.8],
-  [21, -22, -88, 3.2],
-  [25, -18, -70, 1.2],
-  [33, -26, -82, 2.4],
-  [38, -32, -74, 1.4],
+  [5, -20, -62, 0.9],
+  [10, -12, -76, 2],
+  [14, -36, -85, 0.8],
+  [18, -12, -60, 1.1],
+  [23, -24, -89, 2.6],
+  [27, -16, -68, 0.8],
+  [30, -44, -88, 1],
+  [35, -22, -78, 2],
+  [41, -36, -84, 1],
 ];
 const RIDGES: BrushMark[] = [
-  [3, -26, -78, 1.8],
-  [14, -20, -86, 2.6],
-  [28, -22, -84, 3],
-  [42, -34, -76, 1.8],
+  [7, -26, -78, 1.4],
+  [17, -16, -86, 2.2],
+  [32, -20, -84, 2.2],
+  [44, -38, -76, 1.6],
 ];
 
 /** Returns slivers that taper at both ends and bow away from the center line. */
@@ -48,9 +49,9 @@ function StreakedNail({ hasFlaw }: FlawNailProps): ReactNode {
       <NailFill fill="#b39ddb" />
       {hasFlaw && (
         <>
-          <Path d={buildBrushMarkPath(THIN_PATCHES)} fill="#efc0c4" fillOpacity={0.4} />
-          <Path d={buildBrushMarkPath(BRISTLE_LINES)} fill="#f3c6c4" fillOpacity={0.9} />
-          <Path d={buildBrushMarkPath(RIDGES)} fill="#977dc9" fillOpacity={0.75} />
+          <Path d={buildBrushMarkPath(THIN_PATCHES)} fill="#efc0c4" fillOpacity={0.3} />
+          <Path d={buildBrushMarkPath(BRISTLE_LINES)} fill="#f3c6c4" fillOpacity={0.7} />
+          <Path d={buildBrushMarkPath(RIDGES)} fill="#977dc9" fillOpacity={0.5} />
         </>
       )}
     </Nail>

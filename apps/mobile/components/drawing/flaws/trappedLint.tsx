@@ -6,7 +6,7 @@ import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDraw
 
 const GEOMETRY = getShapeGeometry("almond", 200);
 const FIBER =
-  "M-2 -161C5 -160 11 -155 9 -149C7 -144 1 -147 4 -151C8 -155 15 -148 15 -142C15 -137 18 -133 23 -132";
+  "M0 -160C6 -160 11 -156 9 -151C7 -146 3 -148 5 -151C8 -154 13 -149 13 -143C13 -138 17 -137 21 -133M13 -143L9 -138";
 
 function LintedNail({ hasFlaw }: FlawNailProps): ReactNode {
   return (
@@ -18,19 +18,25 @@ function LintedNail({ hasFlaw }: FlawNailProps): ReactNode {
             d={FIBER}
             {...LINE_PROPS}
             stroke="#c29b35"
-            strokeOpacity={0.3}
-            strokeWidth={4.5}
+            strokeOpacity={0.18}
+            strokeWidth={5}
             transform="translate(1 1.2)"
           />
           <Path
             d={FIBER}
             {...LINE_PROPS}
             stroke="#fff6d2"
-            strokeOpacity={0.8}
-            strokeWidth={3.2}
-            transform="translate(-0.6 -0.7)"
+            strokeOpacity={0.4}
+            strokeWidth={3}
+            transform="translate(-0.9 -1)"
           />
-          <Path d={FIBER} {...LINE_PROPS} stroke="#55597a" strokeOpacity={0.85} strokeWidth={0.7} />
+          <Path
+            d={FIBER}
+            {...LINE_PROPS}
+            stroke="#5d5670"
+            strokeOpacity={0.75}
+            strokeWidth={0.55}
+          />
         </>
       )}
     </Nail>

@@ -8,7 +8,7 @@ import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 const GEOMETRY = getShapeGeometry("softSquare", 175);
 const RIGHT_HALF = "M-60 -190H60V-104H51C44 -128 24 -139 0 -139";
 const EVEN_TIP = `${RIGHT_HALF}C-24 -139 -44 -128 -51 -104H-60Z`;
-const UNEVEN_TIP = `${RIGHT_HALF}C-8 -139 -14 -137 -19 -132C-23 -127 -22 -121 -28 -117C-33 -114 -35 -112 -36 -105C-37 -96 -43 -91 -51 -81H-60Z`;
+const UNEVEN_TIP = `${RIGHT_HALF}C-8 -139 -16 -138 -22 -133C-27 -129 -27 -123 -32 -119C-36 -116 -38 -113 -39 -106C-40 -98 -45 -92 -51 -83H-60Z`;
 
 function FrenchNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
   return (

@@ -16,7 +16,7 @@ function buildRidgePath(): string {
   return Array.from({ length: RIDGE_COUNT }, (_, row) => {
     const points = Array.from({ length: POINTS_PER_RIDGE }, (__, column) => {
       const x = (size * column) / (POINTS_PER_RIDGE - 1);
-      const wave = 2.2 * Math.sin(x / 4.6 + row * 0.55) + 1.1 * Math.sin(x / 2.1 + row * 1.9);
+      const wave = 2.8 * Math.sin(x / 6.5 + row * 0.4) + 1.1 * Math.sin(x / 2.6 + row * 1.1);
       const y = (size * row) / (RIDGE_COUNT - 1) + wave;
       return formatPoint({ x: PATCH.x - PATCH.radius + x, y: PATCH.y - PATCH.radius + y });
     });
@@ -42,7 +42,7 @@ function Wrinkles(): ReactNode {
         <CenterGradient
           definition={crest}
           stops={[
-            [0.4, "#b9c9f0", 0.8],
+            [0.4, "#b9c9f0", 0.6],
             [0.95, "#b9c9f0", 0],
           ]}
         />
@@ -62,7 +62,7 @@ function Wrinkles(): ReactNode {
         strokeWidth={2.2}
         transform="translate(0.3 1.6)"
       />
-      <Path d={ridgePath} {...LINE_PROPS} stroke={crest.url} strokeWidth={0.9} />
+      <Path d={ridgePath} {...LINE_PROPS} stroke={crest.url} strokeWidth={1.3} />
     </>
   );
 }

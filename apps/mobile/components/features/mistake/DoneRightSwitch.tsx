@@ -8,12 +8,13 @@ import { createThemedStyles, useStyles } from "@/theme/useTheme";
 const LABEL = "Done right";
 
 interface DoneRightSwitchProps {
+  edge: "top" | "bottom";
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** Sits in the canvas's lower right corner, narrow enough to stay clear of the nail. */
-export function DoneRightSwitch({ isOn, onChange }: DoneRightSwitchProps): ReactNode {
+export function DoneRightSwitch({ edge, isOn, onChange }: DoneRightSwitchProps): ReactNode {
   const styles = useStyles(themedStyles);
   const color = isOn ? "background" : "textPrimary";
   return (
@@ -22,7 +23,7 @@ export function DoneRightSwitch({ isOn, onChange }: DoneRightSwitchProps): React
       label={LABEL}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={[styles.control, isOn && styles.on]}
+      style={[styles.control, styles[edge], isOn && styles.on]}
     >
       <Icon name={isOn ? "eye" : "eye-outline"} size={20} color={color} />
       <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.6}>
@@ -36,15 +37,16 @@ const themedStyles = createThemedStyles((colors) => ({
   control: {
     position: "absolute",
     right: spacing.sm,
-    bottom: spacing.sm,
     width: 78,
     alignItems: "center",
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  top: { top: spacing.sm },
+  bottom: { bottom: spacing.sm },
   on: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
 }));

@@ -1,7 +1,7 @@
 import type { MistakeTask } from "@halfmoon/content";
 import { calculateMistakeScore, PASSING_SCORE, type Point } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import type { ViewBox } from "@/components/drawing/Drawing";
 import { calculateViewBoxMapping, convertToViewPoint } from "@/components/drawing/viewBoxMapping";
@@ -9,38 +9,56 @@ import { Text } from "@/components/ui/Text";
 import type { Size } from "@/components/ui/useLayoutSize";
 import { lightColors } from "@/theme/colors";
 import { durations, radius, spacing } from "@/theme/tokens";
-import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
-const TAP_MARKER_RADIUS = 6;
+const TAP_RADIUS = 6;
 const ZONE_RING_WIDTH = 5;
-const LEGEND_SYMBOL_SIZE = 2 * TAP_MARKER_RADIUS;
+const TAP_LABEL_WIDTH = 72;
+const TAP_LABEL_GAP = TAP_RADIUS + spacing.xs;
 
 interface RevealMarkersProps {
   flawZone: MistakeTask["flawZone"];
-  tapPoint: Point;
+  /** In drawing units. `undefined` shows the zone alone. */
+  tapPoint: Point | undefined;
   viewBox: ViewBox;
   size: Size;
-  /** Hides the tap and the legend. The ring stays, to show where to compare. */
-  isDoneRight: boolean;
 }
 
-/** The canvas shrinks above the result panel, which can leave a tap near its edge outside it. */
-function clampToCanvas({ x, y }: Point, { width, height }: Size): Point {
-  return {
-    x: Math.min(Math.max(x, spacing.lg), width - spacing.lg),
-    y: Math.min(Math.max(y, spacing.lg), height - spacing.lg),
-  };
+function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
 }
 
 function getCircleFrame({ x, y }: Point, circleRadius: number): ViewStyle {
   const diameter = 2 * circleRadius;
-  return {
-    position: "absolute",
-    left: x - circleRadius,
-    top: y - circleRadius,
-    width: diameter,
-    height: diameter,
-  };
+  return { left: x - circleRadius, top: y - circleRadius, width: diameter, height: diameter };
+}
+
+interface MissMarkerProps {
+  /** In points. */
+  position: Point;
+  zoneCenter: Point;
+  size: Size;
+}
+
+/** A labeled dot. The canvas shrinks above the result panel, so a tap may need to move into view. */
+function MissMarker({ position, zoneCenter, size }: MissMarkerProps): ReactNode {
+  const x = clampValue(position.x, spacing.lg, size.width - spacing.lg);
+  const y = clampValue(position.y, spacing.lg, size.height - spacing.lg);
+  const fitsLeft = x > TAP_LABEL_GAP + TAP_LABEL_WIDTH;
+  const fitsRight = x < size.width - TAP_LABEL_GAP - TAP_LABEL_WIDTH;
+  const isLabelLeft = fitsLeft && (x < zoneCenter.x || !fitsRight);
+  const labelOffset = isLabelLeft
+    ? { right: TAP_RADIUS + TAP_LABEL_GAP }
+    : { left: TAP_RADIUS + TAP_LABEL_GAP };
+  return (
+    <View style={[styles.miss, getCircleFrame({ x, y }, TAP_RADIUS)]}>
+      <View style={[styles.dot, StyleSheet.absoluteFill, styles.missDot]} />
+      <View style={[styles.label, labelOffset]}>
+        <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.labelText}>
+          Your tap
+        </Text>
+      </View>
+    </View>
+  );
 }
 
 /** Marks the flaw zone and the learner's tap on top of the drawing. */
@@ -49,20 +67,19 @@ export function RevealMarkers({
   tapPoint,
   viewBox,
   size,
-  isDoneRight,
 }: RevealMarkersProps): ReactNode {
-  const styles = useStyles(themedStyles);
   const mapping = calculateViewBoxMapping(viewBox, size);
-  const zoneFrame = getCircleFrame(
-    convertToViewPoint(flawZone, mapping),
-    flawZone.r * mapping.scale + ZONE_RING_WIDTH,
-  );
-  const tapFrame = getCircleFrame(
-    clampToCanvas(convertToViewPoint(tapPoint, mapping), size),
-    TAP_MARKER_RADIUS,
-  );
-  const isHit = calculateMistakeScore({ flawZone }, tapPoint) >= PASSING_SCORE;
-  const tapStyle = [styles.tap, isHit ? styles.hit : styles.miss];
+  const zoneCenter = convertToViewPoint(flawZone, mapping);
+  const zoneFrame = getCircleFrame(zoneCenter, flawZone.r * mapping.scale + ZONE_RING_WIDTH);
+
+  function renderTap(point: Point): ReactNode {
+    const position = convertToViewPoint(point, mapping);
+    if (calculateMistakeScore({ flawZone }, point) < PASSING_SCORE) {
+      return <MissMarker position={position} zoneCenter={zoneCenter} size={size} />;
+    }
+    return <View style={[styles.dot, styles.hitDot, getCircleFrame(position, TAP_RADIUS)]} />;
+  }
+
   return (
     <Animated.View
       aria-hidden
@@ -72,70 +89,43 @@ export function RevealMarkers({
       <View testID="flaw-zone" style={[styles.zoneHalo, zoneFrame]}>
         <View style={styles.zoneRing} />
       </View>
-      {!isDoneRight && (
-        <>
-          <View style={styles.legend}>
-            <LegendRow label="Mistake" symbolStyle={styles.zoneSymbol} />
-            <LegendRow label="Your tap" symbolStyle={tapStyle} />
-          </View>
-          <View testID="tap-marker" style={[tapStyle, tapFrame]} />
-        </>
-      )}
+      {tapPoint && renderTap(tapPoint)}
     </Animated.View>
   );
 }
 
-function LegendRow({
-  label,
-  symbolStyle,
-}: {
-  label: string;
-  symbolStyle: StyleProp<ViewStyle>;
-}): ReactNode {
-  const styles = useStyles(themedStyles);
-  return (
-    <View style={styles.legendRow}>
-      <View style={[styles.legendSymbol, symbolStyle]} />
-      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 // The markers lie on skin and polish, which do not change with the theme.
-const themedStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   overlay: { pointerEvents: "none" },
   zoneHalo: {
+    position: "absolute",
     borderRadius: radius.pill,
     borderWidth: ZONE_RING_WIDTH,
     borderColor: lightColors.surface,
   },
   zoneRing: {
     flex: 1,
-    margin: -4,
+    margin: 1 - ZONE_RING_WIDTH,
     borderRadius: radius.pill,
-    borderWidth: 3,
+    borderWidth: ZONE_RING_WIDTH - 2,
     borderColor: lightColors.success,
   },
-  zoneSymbol: { borderRadius: radius.pill, borderWidth: 2, borderColor: colors.success },
-  tap: {
+  dot: {
+    position: "absolute",
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: lightColors.surface,
-    boxShadow: "0 0 2px rgba(40, 24, 20, 0.6)",
   },
-  hit: { backgroundColor: lightColors.success },
-  miss: { backgroundColor: lightColors.textPrimary },
-  legend: {
+  hitDot: { backgroundColor: lightColors.success },
+  missDot: { backgroundColor: lightColors.error },
+  miss: { position: "absolute", justifyContent: "center" },
+  label: {
     position: "absolute",
-    left: spacing.sm,
-    bottom: spacing.sm,
-    gap: 2,
-    padding: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.surfaceMuted,
+    width: TAP_LABEL_WIDTH,
+    alignItems: "center",
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: lightColors.surface,
   },
-  legendRow: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  legendSymbol: { width: LEGEND_SYMBOL_SIZE, height: LEGEND_SYMBOL_SIZE },
-}));
+  labelText: { color: lightColors.error },
+});
