@@ -23,7 +23,7 @@ export const LINE_PROPS = {
   strokeLinejoin: "round",
 } as const;
 
-const TIP_MARGIN = 24;
+const TIP_MARGIN = 30;
 const CUTICLE_MARGIN = 32;
 
 export function createTopViewDrawing(

@@ -13,7 +13,7 @@ interface DoneRightSwitchProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** Sits in the canvas's lower right corner, narrow enough to stay clear of the nail. */
+/** Sits in a right-hand corner of the canvas, narrow enough to stay clear of the nail. */
 export function DoneRightSwitch({ edge, isOn, onChange }: DoneRightSwitchProps): ReactNode {
   const styles = useStyles(themedStyles);
   const color = isOn ? "background" : "textPrimary";

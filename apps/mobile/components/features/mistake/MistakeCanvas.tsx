@@ -27,7 +27,7 @@ interface MistakeCanvasProps {
 }
 
 export function MistakeCanvas({ task, tapPoint, onTap }: MistakeCanvasProps): ReactNode {
-  const { viewBox } = FLAW_DRAWINGS[task.svgRef];
+  const { view, viewBox } = FLAW_DRAWINGS[task.svgRef];
   const { size, onLayout } = useLayoutSize();
   const [isDoneRight, setIsDoneRight] = useState(false);
   const tapGesture = useTapGesture({
@@ -41,28 +41,33 @@ export function MistakeCanvas({ task, tapPoint, onTap }: MistakeCanvasProps): Re
     },
   });
 
+  // Until the answer, the drawing has no label and is hidden from screen readers, whose
+  // activation gesture would submit a tap on its center.
+  const label = tapPoint && `${task.title}: ${isDoneRight ? "done right" : task.flawName}`;
   return (
     <TaskCanvas onLayout={onLayout}>
       <GestureDetector gesture={tapGesture}>
         <View testID="mistake-drawing" collapsable={false} style={styles.tapArea}>
-          <Drawing
-            viewBox={viewBox}
-            label={`${task.title}, ${isDoneRight ? "done right" : "with one mistake"}`}
-          >
+          <Drawing viewBox={viewBox} label={label}>
             <FlawScene task={task} hasFlaw={!isDoneRight} />
           </Drawing>
         </View>
       </GestureDetector>
       {tapPoint && size && (
-        <RevealMarkers
-          flawZone={task.flawZone}
-          tapPoint={tapPoint}
-          viewBox={viewBox}
-          size={size}
-          isDoneRight={isDoneRight}
-        />
+        <>
+          <DoneRightSwitch
+            edge={view === "top" ? "top" : "bottom"}
+            isOn={isDoneRight}
+            onChange={setIsDoneRight}
+          />
+          <RevealMarkers
+            flawZone={task.flawZone}
+            tapPoint={isDoneRight ? undefined : tapPoint}
+            viewBox={viewBox}
+            size={size}
+          />
+        </>
       )}
-      {tapPoint && <DoneRightSwitch isOn={isDoneRight} onChange={setIsDoneRight} />}
     </TaskCanvas>
   );
 }

@@ -15,7 +15,7 @@ function MistakeResult({ task, tapPoint }: { task: MistakeTask; tapPoint: Point 
       score={score}
       scoring="binary"
       verdict={score >= PASSING_SCORE ? "You found it" : "Not quite"}
-      detail={`Where: ${task.area.toLowerCase()}`}
+      detail={`Circled: ${task.area.toLowerCase()}`}
       articleId={task.articleId}
     >
       <MistakeExplanation task={task} />

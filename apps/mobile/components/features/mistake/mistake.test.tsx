@@ -1,5 +1,6 @@
 import { mistakeTasks } from "@halfmoon/content";
 import { act, screen } from "expo-router/testing-library";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { FLAW_DRAWINGS } from "@/components/drawing/flaws/FlawScene";
 import { calculateViewBoxMapping, convertToViewPoint } from "@/components/drawing/viewBoxMapping";
@@ -26,15 +27,17 @@ async function openTask(canvasSize = LARGE_CANVAS) {
 
 async function tapDrawingPoint(point, canvasSize = LARGE_CANVAS) {
   const mapping = calculateViewBoxMapping(FLAW_DRAWINGS[task.svgRef].viewBox, canvasSize);
-  await act(() =>
-    fireGestureHandler(getByGestureTestId("mistake-tap"), [convertToViewPoint(point, mapping)]),
-  );
+  const activationEvent = { state: State.ACTIVE, ...convertToViewPoint(point, mapping) };
+  await act(() => fireGestureHandler(getByGestureTestId("mistake-tap"), [activationEvent]));
   await flushUpdates();
 }
 
+function listAttempts(services) {
+  return services.repository.read((tables) => tables.attempts.listRecent("mistake", 10));
+}
+
 async function getScores(services) {
-  const attempts = await services.repository.read((tables) => tables.attempts.list());
-  return attempts.map(({ score }) => score);
+  return (await listAttempts(services)).map(({ score }) => score);
 }
 
 test("acceptance check 5: a tap outside the zone scores 0 and reveals the zone and the explanation", async () => {
@@ -61,6 +64,13 @@ test.each([SMALL_CANVAS, LARGE_CANVAS])(
     expect(await getScores(services)).toEqual([100]);
   },
 );
+
+test("stores the tap in drawing units", async () => {
+  const services = await openTask();
+  await tapDrawingPoint(NAIL_CENTER);
+  const [{ answer }] = await listAttempts(services);
+  expect(answer).toEqual({ kind: "tap", point: { x: expect.closeTo(0), y: expect.closeTo(-90) } });
+});
 
 test("a second tap does not change the verdict", async () => {
   await openTask();
