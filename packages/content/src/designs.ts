@@ -15,11 +15,11 @@ export type { Design, KitItem };
 /** Grouped by style, and from easy to hard within a style. */
 export const designs = [
   ...gradientData,
-  ...minimalData,
   ...stampingData,
+  ...minimalData,
   ...koreanData,
-  ...frenchData,
   ...japaneseData,
+  ...frenchData,
   ...threeDimensionalData,
 ] as Design[];
 

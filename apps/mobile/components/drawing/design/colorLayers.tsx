@@ -3,7 +3,7 @@ import { Defs, Ellipse } from "react-native-svg";
 import { CenterGradient, useDefinition } from "../gradients";
 import { NailFill } from "../Nail";
 import type { LayerProps } from "./layerProps";
-import { darkenColor, getItemColor, lightenColor, SegmentGradient } from "./pigments";
+import { darkenColor, getItemColor, SegmentGradient } from "./pigments";
 
 export function FadeLayer({ layer, item }: LayerProps<"fade">): ReactNode {
   const color = getItemColor(item);
@@ -60,7 +60,7 @@ export function SpotsLayer({ layer, item }: LayerProps<"spots">): ReactNode {
   );
 }
 
-/** A translucent coat that deepens toward the edges, where light passes through more of it. */
+/** A translucent coat that glows at the free edge and deepens toward the sides. */
 export function JellyLayer({ layer, item, nailLength }: LayerProps<"jelly">): ReactNode {
   const color = getItemColor(item);
   const depth = useDefinition();
@@ -70,16 +70,16 @@ export function JellyLayer({ layer, item, nailLength }: LayerProps<"jelly">): Re
         <CenterGradient
           definition={depth}
           stops={[
-            [0, lightenColor(color, 0.12), 0.4],
-            [0.5, color, 0.6],
-            [0.85, darkenColor(color, 0.1), 0.95],
+            [0, color, 0.3],
+            [0.4, color, 0.55],
+            [0.9, darkenColor(color, 0.1), 0.95],
           ]}
         />
       </Defs>
       <Ellipse
-        cy={-nailLength / 2}
-        rx={72}
-        ry={nailLength * 0.72}
+        cy={-nailLength * 0.74}
+        rx={70}
+        ry={nailLength * 1.05}
         fill={depth.url}
         fillOpacity={layer.opacity}
       />

@@ -1,11 +1,18 @@
 import { getMotifPath } from "@halfmoon/content";
 import { buildScatterPlacements, placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { Defs, Path } from "react-native-svg";
+import { Defs, G, Path } from "react-native-svg";
 import { useDefinition } from "../gradients";
 import { NailFill } from "../Nail";
 import type { LayerProps } from "./layerProps";
-import { darkenColor, getItemColor, lightenColor, SegmentGradient, WHITE } from "./pigments";
+import {
+  darkenColor,
+  getItemColor,
+  lightenColor,
+  mixColors,
+  SegmentGradient,
+  WHITE,
+} from "./pigments";
 
 const MAGNET_FLECK_COUNT = 130;
 
@@ -78,59 +85,52 @@ export function MagnetLayer({ layer, item, nailLength, seed }: LayerProps<"magne
   );
 }
 
-/** Returns a crescent from cuticle to tip, between two curves that bulge to `innerX` and `outerX`. */
-function buildReflectionPath(innerX: number, outerX: number, nailLength: number): string {
-  const tipY = 6 - nailLength;
-  const shoulderY = -nailLength * 0.72;
-  return [
-    `M${innerX * 0.4} -5`,
-    `C${innerX * 1.3} -14 ${innerX * 1.3} ${shoulderY} ${innerX * 0.15} ${tipY}`,
-    `C${outerX * 1.3} ${shoulderY} ${outerX * 1.3} -14 ${innerX * 0.4} -5Z`,
-  ].join("");
-}
+const MIRROR_SHADE = "#1b2030";
+/** The nail length that `MIRROR_PATHS` are drawn for. */
+const MIRROR_LENGTH = 220;
+const MIRROR_PATHS = {
+  room: "M2 -222C20 -196 4 -176 9 -150C14 -124 -2 -108 2 -82C6 -58 16 -44 2 -30C-8 -20 -28 -24 -40 -38L-40 6H60V-222Z",
+  rim: "M-6 -212C-28 -190 -42 -140 -43 -96C-44 -70 -42 -50 -36 -36C-38 -62 -38 -84 -35 -110C-32 -150 -22 -186 -6 -212Z",
+  windows:
+    "M-5 -190C-2 -168 -8 -150 -7 -132L-25 -126C-22 -150 -15 -174 -5 -190ZM-8 -125C-10 -104 -16 -84 -12 -58C-20 -52 -27 -58 -28 -70C-29 -86 -28 -104 -26 -119ZM20 -186C38 -150 46 -90 41 -48C38 -28 24 -13 6 -9C22 -18 34 -32 36 -52C40 -96 34 -146 20 -186Z",
+};
 
 /** A mirror has hard-edged reflections, which tell it from a metallic shimmer. */
-export function ChromeLayer({ layer, item, nailLength }: LayerProps<"chrome">): ReactNode {
+export function ChromeLayer({ item, nailLength }: LayerProps<"chrome">): ReactNode {
   const color = getItemColor(item);
-  const metal = useDefinition();
-  const darkReflection = useDefinition();
+  const sky = useDefinition();
+  const room = useDefinition();
   return (
-    <>
+    <G transform={`scale(1 ${nailLength / MIRROR_LENGTH})`}>
       <Defs>
         <SegmentGradient
-          definition={metal}
+          definition={sky}
           from={[-50, 0]}
-          to={[50, 0]}
+          to={[12, 0]}
           stops={[
-            [0, darkenColor(color, 0.45)],
-            [0.14, color],
-            [0.38, lightenColor(color, 0.85)],
-            [0.6, darkenColor(color, 0.12)],
-            [0.88, lightenColor(color, 0.7)],
-            [1, darkenColor(color, 0.3)],
+            [0, lightenColor(color, 0.6)],
+            [0.25, mixColors(color, MIRROR_SHADE, 0.3)],
+            [0.65, color],
+            [1, lightenColor(color, 0.85)],
           ]}
         />
         <SegmentGradient
-          definition={darkReflection}
-          from={[0, 0]}
-          to={[0, -nailLength]}
+          definition={room}
+          from={[-40, 0]}
+          to={[50, 0]}
           stops={[
-            [0, "#3b3f4d", 0.5],
-            [0.45, "#14161f", 0.92],
-            [1, "#3b3f4d", 0.6],
+            [0, color],
+            [0.48, MIRROR_SHADE],
+            [0.58, mixColors(color, MIRROR_SHADE, 0.8)],
+            [0.78, color],
+            [1, mixColors(color, MIRROR_SHADE, 0.25)],
           ]}
         />
       </Defs>
-      <NailFill fill={metal.url} opacity={layer.opacity} />
-      <Path
-        d={buildReflectionPath(9, 30, nailLength) + buildReflectionPath(-33, -43, nailLength)}
-        fill={darkReflection.url}
-      />
-      <Path
-        d={buildReflectionPath(-6, -22, nailLength) + buildReflectionPath(33, 39, nailLength)}
-        fill={WHITE}
-        fillOpacity={0.92}
-      />
-    </>
+      <NailFill fill={sky.url} />
+      <Path d={MIRROR_PATHS.room} fill={room.url} />
+      <Path d={MIRROR_PATHS.rim} fill={MIRROR_SHADE} fillOpacity={0.8} />
+      <Path d={MIRROR_PATHS.windows} fill={WHITE} />
+    </G>
   );
 }

@@ -45,11 +45,11 @@ export function getReflectionStops(item: KitItem): GradientStop[] | undefined {
   const color = getItemColor(item);
   return [
     [0, darkenColor(color, 0.2)],
-    [0.18, lightenColor(color, 0.5)],
+    [0.18, lightenColor(color, 0.36)],
     [0.34, darkenColor(color, 0.16)],
-    [0.52, lightenColor(color, 0.6)],
+    [0.52, lightenColor(color, 0.42)],
     [0.68, darkenColor(color, 0.18)],
-    [0.84, lightenColor(color, 0.4)],
+    [0.84, lightenColor(color, 0.3)],
     [1, color],
   ];
 }

@@ -34,6 +34,7 @@ export function ReliefLayer({ layer, item }: LayerProps<"relief">): ReactNode {
   const dome = useDefinition();
   const motifPath = getMotifPath(layer.motif);
   const isClear = item.finish === "clear";
+  const edgeProps = { stroke: darkenColor(getItemColor(item), 0.3), strokeWidth: 0.6 };
   return (
     <>
       <Defs>
@@ -45,7 +46,12 @@ export function ReliefLayer({ layer, item }: LayerProps<"relief">): ReactNode {
         fillOpacity={isClear ? 0.17 : 0.26}
       />
       {layer.placements.map((placement) => (
-        <Path key={placement.join()} d={placeMotif(motifPath, [placement])} fill={dome.url} />
+        <Path
+          key={placement.join()}
+          d={placeMotif(motifPath, [placement])}
+          fill={dome.url}
+          {...(!isClear && edgeProps)}
+        />
       ))}
       {item.finish !== "matte" && (
         <Path d={placeMotif(getMotifPath("oval"), layer.placements.map(placeGlint))} fill={WHITE} />

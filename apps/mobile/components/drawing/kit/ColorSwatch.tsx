@@ -1,11 +1,14 @@
 import type { DesignLayer, KitItem } from "@halfmoon/content";
-import { getShapeGeometry } from "@halfmoon/engine";
+import { buildNailOutline, getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
 import { Drawing } from "../Drawing";
 import { Layer } from "../design/Layer";
+import { WHITE } from "../design/pigments";
 import { Nail, NailFill } from "../Nail";
 
 const GEOMETRY = getShapeGeometry("oval", 165);
+const OUTLINE = buildNailOutline(GEOMETRY);
 const VIEW_BOX = { x: -105, y: -187, width: 210, height: 210 };
 
 /** Returns a ground and a layer that together show what `item` does on a nail. */
@@ -42,7 +45,8 @@ function getSample({ id, group, finish }: KitItem): { groundHex?: string; layer:
       },
     };
   }
-  return { layer: { ...base, type: "chrome" } };
+  if (id === "chrome-powder") return { layer: { ...base, type: "chrome" } };
+  return { layer: { ...base, type: "path", path: OUTLINE } };
 }
 
 /** A sample tip painted with one color or effect. */
@@ -50,6 +54,8 @@ export function ColorSwatch({ item }: { item: KitItem }): ReactNode {
   const { groundHex, layer } = getSample(item);
   return (
     <Drawing viewBox={VIEW_BOX}>
+      {/* The rim keeps a dark color visible on a dark tile. */}
+      <Path d={OUTLINE} fill="none" stroke={WHITE} strokeOpacity={0.4} strokeWidth={7} />
       <Nail geometry={GEOMETRY}>
         {groundHex && <NailFill fill={groundHex} />}
         <Layer layer={layer} item={item} nailLength={GEOMETRY.length} seed={1} />

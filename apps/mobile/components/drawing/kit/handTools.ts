@@ -103,7 +103,8 @@ export const HAND_TOOLS: Record<string, ToolDrawing> = {
   },
   stamper: {
     shapes: [
-      ["M3 -6L26 -1L21 23L-2 18Z", violet],
+      ["M11 -8L29 -4L24 23L6 19Z", violet],
+      ["M6.5 17.5L24.3 21.5", steel, 3],
       ["M-21 -9C-22 -27 4 -27 3 -9Z", PIGMENTS.glass],
       ["M-23 -10H5V-4Q0 6 2 21Q-9 25 -20 21Q-18 6 -23 -4Z", rose],
       ["M-23 -7H5", steel, 5],

@@ -1,19 +1,7 @@
 import { buildBlock, buildCircle, PIGMENTS, type ToolDrawing } from "./toolShapes";
 
-const {
-  white,
-  porcelain,
-  steel,
-  charcoal,
-  rose,
-  blush,
-  gold,
-  paleGold,
-  darkGold,
-  violet,
-  glass,
-  blue,
-} = PIGMENTS;
+const { white, steel, charcoal, rose, blush, gold, paleGold, darkGold, violet, glass, blue } =
+  PIGMENTS;
 
 function buildBottle(bodyColor: string, capColor: string, emblemPath: string): ToolDrawing {
   return {
@@ -47,12 +35,12 @@ const PEARLS = [
 ] as const;
 
 export const SUPPLIES: Record<string, ToolDrawing> = {
-  "base-coat": buildBottle("#e79db2", rose, "M-4 15H7V18H-4ZM-4 13C-4 4 7 4 7 13Z"),
+  "base-coat": buildBottle("#e79db2", rose, "M-4 19V11C-4 3 6 3 6 11V19Z"),
   "top-coat": buildBottle(blue, gold, "M1 4Q2 11 8 12Q2 13 1 20Q0 13 -6 12Q0 11 1 4Z"),
   "matte-top-coat": buildBottle("#8d8794", charcoal, buildCircle(1, 12, 5)),
   "builder-gel": buildJar(glass, blue, "M-9 15C-6 3 6 3 9 15Z"),
   "sculpting-gel": buildJar(
-    porcelain,
+    "#dccfc9",
     rose,
     buildCircle(-3.6, 10, 2.8) +
       buildCircle(3.6, 10, 2.8) +

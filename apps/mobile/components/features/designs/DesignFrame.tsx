@@ -8,8 +8,8 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { useTheme } from "@/theme/useTheme";
 import { DesignPicture } from "./DesignPicture";
 
-/** The scroll offset at which the name under the picture has left a phone's screen. */
-const TITLE_SCROLL_OFFSET = 380;
+/** The scroll offset at which the nails reach the Back button, and the header turns opaque. */
+const HEADER_SCROLL_OFFSET = 40;
 
 interface DesignFrameProps {
   design: Design;
@@ -21,22 +21,21 @@ interface DesignFrameProps {
 export function DesignFrame({ design, footer, children }: DesignFrameProps): ReactNode {
   const { backgroundColor } = getBackdrop(design, useTheme());
   const { top } = useSafeAreaInsets();
-  const [isTitleShown, setIsTitleShown] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen
       body="fixed"
       footer={footer}
-      header={
-        <View style={{ backgroundColor, marginTop: -top, paddingTop: top }}>
-          <StackHeader title={isTitleShown ? design.name : undefined} />
-        </View>
-      }
+      header={<View style={{ backgroundColor, height: top, marginTop: -top }} />}
     >
+      <View style={[styles.header, isScrolled && { backgroundColor }]}>
+        <StackHeader title={isScrolled ? design.name : undefined} />
+      </View>
       <ScrollView
         bounces={false}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
-          setIsTitleShown(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+          setIsScrolled(nativeEvent.contentOffset.y > HEADER_SCROLL_OFFSET)
         }
       >
         <DesignPicture
@@ -50,4 +49,7 @@ export function DesignFrame({ design, footer, children }: DesignFrameProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 1.3, borderRadius: 0 } });
+const styles = StyleSheet.create({
+  header: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+  picture: { aspectRatio: 1.22, borderRadius: 0 },
+});

@@ -1,5 +1,5 @@
 import type { Design } from "@halfmoon/content";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { getBackdrop } from "@/components/drawing/design/backdrop";
 import { DesignDrawing } from "@/components/drawing/design/DesignDrawing";
@@ -16,7 +16,8 @@ interface DesignPictureProps {
 }
 
 export function DesignPicture({ design, label, style }: DesignPictureProps): ReactNode {
-  const skinTone = useSkinTone(design.skinTone);
+  // A new tone redraws every mounted picture, which must not delay the picker.
+  const skinTone = useDeferredValue(useSkinTone(design.skinTone));
   const { backgroundColor, moonOpacity } = getBackdrop(design, useTheme());
   return (
     <View style={[styles.picture, { backgroundColor }, style]}>

@@ -84,9 +84,7 @@ export function KitScreen(): ReactNode {
             extraData={ownedIds}
             renderItem={({ item }) => renderGroup(item, ownedIds)}
             ListHeaderComponent={
-              <Text color="textSecondary">
-                Tick what you own. A close shade from any brand counts.
-              </Text>
+              <Text color="textSecondary">Tick what you own. A close shade counts.</Text>
             }
             initialNumToRender={2}
             maxToRenderPerBatch={1}
