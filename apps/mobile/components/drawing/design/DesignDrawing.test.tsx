@@ -1,5 +1,6 @@
 import { designs, kitItems } from "@halfmoon/content";
 import { render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { countDrawnElements, findSvgViolations } from "@/test/svgRules";
 import { KitItemPicture } from "../kit/KitItemPicture";
 import { DesignDrawing } from "./DesignDrawing";
@@ -24,7 +25,7 @@ describe.each(designs)("$id", (design) => {
     const pictures = design.steps.map((step, stepIndex) => (
       <StepDrawing key={step} design={design} stepIndex={stepIndex} skinTone="deep" />
     ));
-    await render(<>{pictures}</>);
+    await render(<View>{pictures}</View>);
     expect(findSvgViolations(screen.container)).toEqual([]);
   });
 });

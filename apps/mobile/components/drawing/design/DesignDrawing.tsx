@@ -34,7 +34,7 @@ export const DesignDrawing = memo(function DesignDrawing({
   const top = -getDesignGeometry(design).length * 0.6 - 132;
   return (
     <Drawing viewBox={{ x: -FRAME.width / 2, y: top, ...FRAME }} align="bottom" label={label}>
-      <Circle cy={top + 290} r={262} fill={WHITE} fillOpacity={moonOpacity} />
+      <Circle cy={top + 286} r={268} fill={WHITE} fillOpacity={moonOpacity} />
       {FINGERS.map(({ position, transform }) => (
         <G key={position} transform={transform}>
           <Finger skinTone={skinTone} />

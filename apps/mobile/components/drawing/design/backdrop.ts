@@ -3,8 +3,9 @@ import type { Theme } from "@/theme/useTheme";
 import { mixColors } from "./pigments";
 
 const BACKDROP_STRENGTHS = {
-  light: { tintFraction: 0.3, moonOpacity: 0.42 },
-  dark: { tintFraction: 0.26, moonOpacity: 0.09 },
+  light: { tintFraction: 0.44, moonOpacity: 0.36 },
+  // The disc is bright enough for deep skin and black polish to stand out against it.
+  dark: { tintFraction: 0.38, moonOpacity: 0.34 },
 };
 
 /** Returns the ground behind a design: the theme's surface, tinted with the design's own hue. */

@@ -9,6 +9,8 @@ import { Nail, NailFill } from "../Nail";
 
 const GEOMETRY = getShapeGeometry("oval", 165);
 const OUTLINE = buildNailOutline(GEOMETRY);
+const INK_POOLS =
+  "M-60 -70C-20 -80 -20 -140 60 -150V-84C10 -96 14 -30 -60 -28ZM-60 -100C-30 -104 -30 -146 10 -158C-26 -152 -34 -122 -60 -118Z";
 const VIEW_BOX = { x: -105, y: -187, width: 210, height: 210 };
 
 /** Returns a ground and a layer that together show what `item` does on a nail. */
@@ -31,19 +33,7 @@ function getSample({ id, group, finish }: KitItem): { groundHex?: string; layer:
     };
   }
   if (finish === "ink") {
-    return {
-      groundHex: "#ffffff",
-      layer: {
-        ...base,
-        type: "motif",
-        motif: "blot",
-        opacity: 0.55,
-        placements: [
-          [10, -112, 40],
-          [-12, -42, 30, 120],
-        ],
-      },
-    };
+    return { groundHex: WHITE, layer: { ...base, type: "path", path: INK_POOLS, opacity: 0.6 } };
   }
   if (id === "chrome-powder") return { layer: { ...base, type: "chrome" } };
   return { layer: { ...base, type: "path", path: OUTLINE } };
