@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
-import { openApp, pressButton } from "./support/preview.ts";
+import { dragBy, openApp, pressButton } from "./support/preview.ts";
+import { countRendersDuringGesture, installRenderCounter } from "./support/renderCount.ts";
 import { completeOnboarding, playFirstSession } from "./support/session.ts";
 import { openShapeEditor } from "./support/tasks.ts";
 
@@ -40,4 +41,13 @@ test("the result leaves the nail in view on a small phone", async ({ page }) => 
   const outline = await page.getByTestId("ideal-outline").boundingBox();
   const panel = await page.getByTestId("result-panel").boundingBox();
   expect(outline.y + outline.height).toBeLessThan(panel.y);
+});
+
+test("React does not render during a drag", async ({ page }) => {
+  await installRenderCounter(page);
+  await openApp(page, "/task/shape-ballerina-4");
+  await openShapeEditor(page);
+  await page.waitForTimeout(1000);
+  const handle = page.getByRole("slider", { name: "Length" });
+  expect(await countRendersDuringGesture(page, () => dragBy(handle, { x: 0, y: -50 }))).toBe(0);
 });
