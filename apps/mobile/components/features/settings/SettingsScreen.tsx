@@ -9,6 +9,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { IconTile } from "@/components/ui/Tile";
 import { useProfile } from "@/state/profile";
 import { AppearanceCard } from "./AppearanceCard";
+import { DataCard } from "./DataCard";
 import { ProfileCard } from "./ProfileCard";
 import { ReminderCard } from "./ReminderCard";
 
@@ -23,11 +24,13 @@ export function SettingsScreen(): ReactNode {
               <ReminderCard profile={profile} />
               <SectionHeader title="Appearance" />
               <AppearanceCard profile={profile} />
+              <SectionHeader title="Your data" />
+              <DataCard />
               <Card variant="list">
                 <ListRow
                   title="About Halfmoon"
-                  subtitle="Safety, privacy and version"
-                  leading={<IconTile icon="information-circle-outline" tone="info" />}
+                  subtitle="Safety and privacy"
+                  leading={<IconTile icon="information-circle-outline" tone="secondaryAccent" />}
                   onPress={() => router.push("/about")}
                 />
               </Card>

@@ -3,14 +3,14 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
-import { BareNail } from "@/components/drawing/BareNail";
 import { Drawing } from "@/components/drawing/Drawing";
 import { Finger } from "@/components/drawing/Finger";
-import { Nail } from "@/components/drawing/Nail";
+import { Nail, NailFill } from "@/components/drawing/Nail";
 import { SKIN_TONES } from "@/components/drawing/skinTones";
 import { radius } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
+const POLISH_HEX = "#c9647f";
 const FINGER_SPACING = 176;
 const FINGER_DROP = 16;
 const VIEW_BOX = { x: -470, y: -215, width: 940, height: 320 };
@@ -32,7 +32,7 @@ export function SkinTonePreview({ skinTone }: { skinTone: SkinTone | null }): Re
             >
               <Finger skinTone={tone} />
               <Nail geometry={geometry}>
-                <BareNail skinTone={tone} />
+                <NailFill fill={POLISH_HEX} />
               </Nail>
             </G>
           );

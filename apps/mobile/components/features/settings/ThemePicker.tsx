@@ -1,11 +1,11 @@
 import { THEME_PREFERENCES, type ThemePreference } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { darkColors, lightColors, type ThemeColors } from "@/theme/colors";
+import type { ThemeColors } from "@/theme/colors";
 import { radius, spacing } from "@/theme/tokens";
-import { useTheme } from "@/theme/useTheme";
+import { themes, useTheme } from "@/theme/useTheme";
 
 const THEME_NAMES: Record<ThemePreference, string> = {
   light: "Light",
@@ -14,9 +14,9 @@ const THEME_NAMES: Record<ThemePreference, string> = {
 };
 
 /** A miniature of Home in `colors`. */
-function ScreenMiniature({ colors }: { colors: ThemeColors }): ReactNode {
+function ScreenMiniature({ colors, style }: { colors: ThemeColors; style?: ViewStyle }): ReactNode {
   return (
-    <View style={[styles.miniature, { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.miniature, { backgroundColor: colors.surfaceMuted }, style]}>
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         <View style={[styles.line, { width: "40%", backgroundColor: colors.accent }]} />
         <View style={[styles.line, { width: "85%", backgroundColor: colors.border }]} />
@@ -27,16 +27,21 @@ function ScreenMiniature({ colors }: { colors: ThemeColors }): ReactNode {
 }
 
 function ThemePreview({ preference }: { preference: ThemePreference }): ReactNode {
+  if (preference !== "system") {
+    return (
+      <View style={styles.preview}>
+        <ScreenMiniature colors={themes[preference].colors} />
+      </View>
+    );
+  }
   return (
     <View style={styles.preview}>
-      <ScreenMiniature colors={preference === "light" ? lightColors : darkColors} />
-      {preference === "system" && (
-        <View style={styles.leftHalf}>
-          <View style={styles.doubleWidth}>
-            <ScreenMiniature colors={lightColors} />
-          </View>
-        </View>
-      )}
+      <View style={styles.half}>
+        <ScreenMiniature colors={themes.light.colors} style={styles.doubleWidth} />
+      </View>
+      <View style={[styles.half, styles.rightHalf]}>
+        <ScreenMiniature colors={themes.dark.colors} style={styles.doubleWidth} />
+      </View>
     </View>
   );
 }
@@ -83,10 +88,11 @@ const styles = StyleSheet.create({
   group: { flexDirection: "row", gap: spacing.xs },
   option: { flex: 1, gap: spacing.xs },
   ring: { padding: 2, borderRadius: radius.card, borderWidth: 2, borderColor: "transparent" },
-  preview: { borderRadius: radius.control, overflow: "hidden" },
-  leftHalf: { position: "absolute", width: "50%", overflow: "hidden" },
+  preview: { flexDirection: "row", borderRadius: radius.control, overflow: "hidden" },
+  half: { width: "50%", overflow: "hidden" },
+  rightHalf: { alignItems: "flex-end" },
   doubleWidth: { width: "200%" },
-  miniature: { padding: spacing.sm + 2 },
+  miniature: { width: "100%", padding: spacing.sm + 2 },
   card: { gap: 5, padding: spacing.sm, borderRadius: 7 },
   line: { height: 5, borderRadius: radius.pill },
   button: { height: 11, marginTop: 3, borderRadius: 4 },

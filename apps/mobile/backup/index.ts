@@ -1,0 +1,3 @@
+export { checkBackup } from "./checkBackup";
+export { restoreBackup } from "./restoreBackup";
+export { writeBackup } from "./writeBackup";

@@ -1,0 +1,129 @@
+import { formatDateKey, toDateKey } from "@halfmoon/engine";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Screen } from "@/components/layout/Screen";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { ErrorNotice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { Tile } from "@/components/ui/Tile";
+import { type CheckedBackup, usePickBackup, useRestoreBackup } from "@/state/backup";
+import { usePreferenceStore } from "@/state/preferences";
+import { BackupContents } from "./BackupContents";
+import { BackupHeading } from "./BackupHeading";
+import { BackupProgress } from "./BackupProgress";
+import { describeRestoreError } from "./describeBackupError";
+
+const SCREEN_TITLE = "Restore a backup";
+
+const STEPS = [
+  { title: "Choose your backup", subtitle: "A zip file named “halfmoon-backup”" },
+  { title: "See what it holds", subtitle: "We check the whole file first" },
+  { title: "Confirm", subtitle: "Nothing changes until you do" },
+];
+
+interface ConfirmationProps {
+  backup: CheckedBackup;
+  onChooseAnother: () => void;
+}
+
+function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode {
+  const restoreBackup = useRestoreBackup();
+  const isOnboarded = usePreferenceStore((preferences) => preferences.isOnboarded);
+  const { createdAt, rowCounts } = backup.manifest;
+  const backupDate = formatDateKey(toDateKey(new Date(createdAt)), "MMM D, YYYY");
+
+  if (restoreBackup.isSuccess) {
+    return (
+      <Screen
+        header={<StackHeader title={SCREEN_TITLE} />}
+        footer={<Button label="Go to Home" onPress={() => router.dismissTo("/")} />}
+      >
+        <BackupHeading
+          icon="checkmark-circle-outline"
+          tone="success"
+          title="Backup restored"
+          message={`Everything is as it was on ${backupDate}.`}
+        />
+        <BackupContents rowCounts={rowCounts} />
+      </Screen>
+    );
+  }
+
+  const footer = restoreBackup.isPending ? (
+    <BackupProgress label="Restoring" fraction={restoreBackup.progress ?? 0} />
+  ) : (
+    <>
+      {restoreBackup.error && <ErrorNotice message={describeRestoreError(restoreBackup.error)} />}
+      <Button
+        variant={isOnboarded ? "destructive" : "primary"}
+        label={isOnboarded ? "Replace my data" : "Restore this backup"}
+        onPress={() => restoreBackup.mutate(backup)}
+      />
+      <Button variant="secondary" label="Choose another file" onPress={onChooseAnother} />
+    </>
+  );
+  return (
+    <Screen header={<StackHeader title={SCREEN_TITLE} />} footer={footer}>
+      <BackupHeading
+        icon="document-text-outline"
+        tone="info"
+        title={`Backup from ${backupDate}`}
+        message={
+          isOnboarded
+            ? "It replaces everything now in Halfmoon on this phone. This can’t be undone."
+            : "The file is complete and ready to restore."
+        }
+      />
+      <BackupContents rowCounts={rowCounts} />
+    </Screen>
+  );
+}
+
+export function RestoreScreen(): ReactNode {
+  const pickBackup = usePickBackup();
+  if (pickBackup.data) {
+    return <Confirmation backup={pickBackup.data} onChooseAnother={() => pickBackup.mutate()} />;
+  }
+
+  const footer =
+    pickBackup.progress === null ? (
+      <>
+        {pickBackup.error && <ErrorNotice message={describeRestoreError(pickBackup.error)} />}
+        <Button
+          label="Choose a file"
+          isBusy={pickBackup.isPending}
+          onPress={() => pickBackup.mutate()}
+        />
+      </>
+    ) : (
+      <BackupProgress label="Checking the file" fraction={pickBackup.progress} />
+    );
+  return (
+    <Screen header={<StackHeader title={SCREEN_TITLE} />} footer={footer}>
+      <BackupHeading
+        icon="download-outline"
+        tone="info"
+        title="Pick up where you left off"
+        message="Bring back your progress, kit and diary from a backup you saved."
+      />
+      <Card variant="list">
+        {STEPS.map((step, index) => (
+          <ListRow
+            key={step.title}
+            {...step}
+            leading={
+              <Tile size={36}>
+                <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+                  {index + 1}
+                </Text>
+              </Tile>
+            }
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
