@@ -29,7 +29,7 @@ export function parseManifest(text: string): Manifest {
     );
   }
   const { data: manifest, error } = manifestSchema.safeParse(value);
-  if (!manifest || manifest.rowCounts.profile !== 1) {
+  if (manifest?.rowCounts.profile !== 1) {
     throw new BackupError("damaged", "The manifest is invalid or counts no profile.", {
       cause: error,
     });

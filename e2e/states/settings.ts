@@ -1,0 +1,109 @@
+import type { Page } from "@playwright/test";
+import { pressButton, setSwitch } from "../support/preview";
+import type { ScreenState } from "../support/screenStates";
+
+const BACKUP_FIXTURE_PATH = "apps/mobile/test/fixtures/backup-v1.zip";
+
+export async function chooseFile(page: Page, file: Parameters<Page["setInputFiles"]>[1]) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, "Choose a file");
+  await (await fileChooser).setFiles(file);
+}
+
+export function getReminderSwitch(page: Page) {
+  return page.getByRole("switch", { name: "Daily reminder" });
+}
+
+export const settingsStates: ScreenState[] = [
+  {
+    name: "settings",
+    path: "/settings",
+    profile: "threeWeeks",
+    async prepare(page) {
+      await getReminderSwitch(page).click();
+      await page.getByText(/^Around/).waitFor();
+    },
+  },
+  {
+    name: "settings-skin-tone",
+    path: "/settings",
+    async prepare(page) {
+      await page.getByRole("radio", { name: "Brown skin" }).click();
+      await page.getByText("Mix all").waitFor();
+      await page.getByText("About Halfmoon").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "settings-reminder-time",
+    path: "/settings",
+    async prepare(page) {
+      await getReminderSwitch(page).click();
+      await pressButton(page, /^Time/);
+      await page.getByText("Save time").waitFor();
+    },
+  },
+  {
+    name: "settings-reminder-refused",
+    path: "/settings",
+    async prepare(page) {
+      await setSwitch(page, "denyNotifications", true);
+      await getReminderSwitch(page).click();
+      await page.getByText("Open phone settings").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "settings-erase",
+    path: "/settings",
+    async prepare(page) {
+      await pressButton(page, /^Erase all data/);
+      await page.getByText("Erase everything").waitFor();
+    },
+  },
+  { name: "about", path: "/about" },
+  { name: "backup", path: "/backup", profile: "threeWeeks" },
+  {
+    name: "backup-done",
+    path: "/backup",
+    profile: "threeWeeks",
+    async prepare(page) {
+      await pressButton(page, "Save backup file");
+      await pressButton(page, "Close share sheet");
+      await page.getByText("Backup made").waitFor();
+    },
+  },
+  {
+    name: "backup-disk-full",
+    path: "/backup",
+    async prepare(page) {
+      await setSwitch(page, "diskFull", true);
+      await pressButton(page, "Save backup file");
+      await page.getByText(/doesn’t have room/).waitFor();
+    },
+  },
+  { name: "restore", path: "/restore" },
+  {
+    name: "restore-refused",
+    path: "/restore",
+    async prepare(page) {
+      await chooseFile(page, { name: "a.txt", mimeType: "text/plain", buffer: Buffer.from("a") });
+      await page.getByText(/isn’t a Halfmoon backup/).waitFor();
+    },
+  },
+  {
+    name: "restore-confirmation",
+    path: "/restore",
+    async prepare(page) {
+      await chooseFile(page, BACKUP_FIXTURE_PATH);
+      await page.getByText("Replace my data").waitFor();
+    },
+  },
+  {
+    name: "restore-done",
+    path: "/restore",
+    async prepare(page) {
+      await chooseFile(page, BACKUP_FIXTURE_PATH);
+      await pressButton(page, "Replace my data");
+      await page.getByText("Backup restored").waitFor();
+    },
+  },
+];
