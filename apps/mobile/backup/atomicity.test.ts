@@ -14,7 +14,7 @@ import { restoreBackup } from ".";
 const FILE_METHODS = ["stat", "read", "write", "append", "move", "getAvailableBytes"];
 const DATABASE_METHODS = ["execAsync", "runAsync"];
 
-let backupBytes;
+let backupBytes: Uint8Array;
 
 beforeAll(async () => {
   const source = await createSeededServices({ firstPhotoIndex: 11, note: "From the backup" });

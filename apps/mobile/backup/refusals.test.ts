@@ -15,7 +15,7 @@ const PHOTO_PATH = `photos/${getSamplePhotoName(1)}`;
 /** Offsets of fields in a central directory header, whose name starts at offset 46. */
 const HEADER_FIELDS = { flags: 8, compressionMethod: 10, size: 24 };
 
-let validBytes;
+let validBytes: Uint8Array;
 
 beforeAll(async () => {
   validBytes = await createBackupBytes(await createSeededServices());
