@@ -75,7 +75,7 @@ test("restores identical rows and photos from a renamed backup after an erase", 
   const buffer = await downloadBackup(page);
   await eraseAllData(page);
 
-  await page.goto("/restore");
+  await page.goto("/restore-backup");
   await chooseFile(page, { name: "nails (1).txt", mimeType: "text/plain", buffer });
   await pressButton(page, "Restore this backup");
   await pressButton(page, "Go to Home");

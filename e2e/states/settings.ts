@@ -60,10 +60,10 @@ export const settingsStates: ScreenState[] = [
     },
   },
   { name: "about", path: "/about" },
-  { name: "backup", path: "/backup", profile: "threeWeeks" },
+  { name: "backup", path: "/save-backup", profile: "threeWeeks" },
   {
     name: "backup-done",
-    path: "/backup",
+    path: "/save-backup",
     profile: "threeWeeks",
     async prepare(page) {
       await pressButton(page, "Save backup file");
@@ -73,17 +73,17 @@ export const settingsStates: ScreenState[] = [
   },
   {
     name: "backup-disk-full",
-    path: "/backup",
+    path: "/save-backup",
     async prepare(page) {
       await setSwitch(page, "diskFull", true);
       await pressButton(page, "Save backup file");
       await page.getByText(/doesn’t have room/).waitFor();
     },
   },
-  { name: "restore", path: "/restore" },
+  { name: "restore", path: "/restore-backup" },
   {
     name: "restore-refused",
-    path: "/restore",
+    path: "/restore-backup",
     async prepare(page) {
       await chooseFile(page, { name: "a.txt", mimeType: "text/plain", buffer: Buffer.from("a") });
       await page.getByText(/isn’t a Halfmoon backup/).waitFor();
@@ -91,7 +91,7 @@ export const settingsStates: ScreenState[] = [
   },
   {
     name: "restore-confirmation",
-    path: "/restore",
+    path: "/restore-backup",
     async prepare(page) {
       await chooseFile(page, BACKUP_FIXTURE_PATH);
       await page.getByText("Replace my data").waitFor();
@@ -99,7 +99,7 @@ export const settingsStates: ScreenState[] = [
   },
   {
     name: "restore-done",
-    path: "/restore",
+    path: "/restore-backup",
     async prepare(page) {
       await chooseFile(page, BACKUP_FIXTURE_PATH);
       await pressButton(page, "Replace my data");

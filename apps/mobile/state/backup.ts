@@ -23,8 +23,8 @@ type Operation<Result, Input = void> = UseMutationResult<Result, Error, Input> &
 };
 
 /** Defers the evaluation of fflate and Zod from launch to the first use. */
-function loadBackupModule(): Promise<typeof import("@/backup")> {
-  return import("@/backup");
+function loadBackupModule(): typeof import("@/backup") {
+  return require("@/backup");
 }
 
 /** A mutation that reports progress. Its signal aborts on the next call and on unmount. */
@@ -59,7 +59,7 @@ export function useRowCounts(): UseQueryResult<RowCounts> {
 export function useSaveBackup(): Operation<void> {
   const services = useServices();
   return useOperation(async (options) => {
-    const { writeBackup } = await loadBackupModule();
+    const { writeBackup } = loadBackupModule();
     const fileUri = await writeBackup(services, options);
     options.onProgress(1);
     await services.sharing.shareFile(fileUri, "application/zip");
@@ -76,7 +76,7 @@ export function usePickBackup(): Operation<CheckedBackup | null> {
     options.signal.addEventListener("abort", () => {
       void Promise.allSettled([filePicker.releaseFile(fileUri)]);
     });
-    const { checkBackup } = await loadBackupModule();
+    const { checkBackup } = loadBackupModule();
     return { fileUri, manifest: await checkBackup(files, fileUri, options) };
   });
 }
@@ -94,7 +94,7 @@ export function useRestoreBackup(): Operation<void, CheckedBackup> {
   const services = useServices();
   const resetAppState = useResetAppState();
   return useOperation(async (options, { fileUri }) => {
-    const { restoreBackup } = await loadBackupModule();
+    const { restoreBackup } = loadBackupModule();
     // Should the sweep fail, the one at the next launch deletes the same files.
     await restoreBackup(services, fileUri, options).finally(() =>
       Promise.allSettled([sweepOrphanPhotos(services)]),

@@ -1,18 +1,17 @@
-import { router } from "expo-router";
-import { useEffect } from "react";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 import { useServices } from "@/services/services";
 import { useReconcileReminder } from "@/state/reminder";
-
-function openHome(): void {
-  // A launch by the reminder starts on Home, possibly before the navigator has mounted.
-  if (router.canGoBack()) router.dismissTo("/");
-}
 
 /** Reconciles the reminder at launch and on foreground, and opens Home when it is tapped. */
 export function ReminderEffects(): null {
   const { reminderScheduler } = useServices();
   const { mutate: reconcileReminder } = useReconcileReminder();
+  const pathname = usePathname();
+  const openHome = useEffectEvent(() => {
+    if (pathname !== "/") router.dismissTo("/");
+  });
 
   useEffect(() => {
     reconcileReminder();
@@ -22,7 +21,7 @@ export function ReminderEffects(): null {
     return () => subscription.remove();
   }, [reconcileReminder]);
 
-  useEffect(() => reminderScheduler.subscribeToTaps(openHome), [reminderScheduler]);
+  useEffect(() => reminderScheduler.subscribeToTaps(() => openHome()), [reminderScheduler]);
 
   return null;
 }

@@ -127,13 +127,16 @@ describe("reminder", () => {
     expect(reminderScheduler.getScheduledTime()).toEqual({ hour: 19, minute: 0 });
   });
 
-  test.each(["/about", "/train", "/restore"])("opens Home when tapped on %s", async (path) => {
-    const services = await createOnboardedServices();
-    await renderApp(services, path);
-    await act(async () => services.reminderScheduler.emitTap());
-    await flushUpdates();
-    expect(screen.getByText("Today’s session")).toBeVisible();
-  });
+  test.each(["/about", "/train", "/restore-backup"])(
+    "opens Home when tapped on %s",
+    async (path) => {
+      const services = await createOnboardedServices();
+      await renderApp(services, path);
+      await act(async () => services.reminderScheduler.emitTap());
+      await flushUpdates();
+      expect(screen.getByText("Today’s session")).toBeVisible();
+    },
+  );
 });
 
 test("redo onboarding changes only the level, goals and starter set", async () => {
@@ -224,7 +227,7 @@ describe("restore", () => {
   async function chooseBackup(services) {
     const source = await createSeededServices({ firstPhotoIndex: 11 });
     services.offerFile(await createBackupBytes(source));
-    await renderApp(services, "/restore");
+    await renderApp(services, "/restore-backup");
     await pressControl("Choose a file");
     return source;
   }
@@ -262,7 +265,7 @@ describe("restore", () => {
   });
 
   test("stays on the first step after a cancelled picker", async () => {
-    await renderApp(await createOnboardedServices(), "/restore");
+    await renderApp(await createOnboardedServices(), "/restore-backup");
     await pressControl("Choose a file");
     expect(screen.getByRole("button", { name: "Choose a file" })).toBeEnabled();
   });
@@ -270,7 +273,7 @@ describe("restore", () => {
   test("explains a wrong file", async () => {
     const services = await createOnboardedServices();
     services.offerFile(new Uint8Array(100));
-    await renderApp(services, "/restore");
+    await renderApp(services, "/restore-backup");
     await pressControl("Choose a file");
     expect(screen.getByText(/isn’t a Halfmoon backup.*Nothing has changed/)).toBeOnTheScreen();
   });
