@@ -79,7 +79,8 @@ export function scoreBrushStrokes(
     ["steadiness", calculateFalloff(METRIC_MAGNIFICATION * WOBBLE_WEIGHT * wobble)],
   ];
   if (asymmetry !== undefined) {
-    fractions.push(["symmetry", calculateFalloff(METRIC_MAGNIFICATION * asymmetry)]);
+    // `asymmetry` ignores bare segments, and half a figure is not symmetric.
+    fractions.push(["symmetry", calculateFalloff(METRIC_MAGNIFICATION * asymmetry) * coverage]);
   }
   if (spacingError !== undefined) {
     fractions.push(["spacing", calculateFalloff(METRIC_MAGNIFICATION * spacingError)]);

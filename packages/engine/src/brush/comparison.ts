@@ -41,6 +41,7 @@ export interface SegmentMatch extends Projection {
 export interface Comparison {
   idealPaths: Polyline[];
   segments: Segment[];
+  paintLength: number;
   /** For each stroke, its evenly spaced points, each projected onto its nearest segment. */
   strokeSamples: Projection[][];
   /** The same samples, grouped by the path of that segment. */
@@ -136,8 +137,8 @@ export function compareWithIdeal(drill: BrushDrill, strokes: readonly Polyline[]
   const pathSegments = idealPaths.map(splitIntoSegments);
   const segments = pathSegments.flat();
 
-  const totalLength = strokes.reduce((sum, stroke) => sum + calculateLength(stroke), 0);
-  const spacing = Math.max(SAMPLE_SPACING, totalLength / MAX_SAMPLE_COUNT);
+  const paintLength = strokes.reduce((sum, stroke) => sum + calculateLength(stroke), 0);
+  const spacing = Math.max(SAMPLE_SPACING, paintLength / MAX_SAMPLE_COUNT);
   const resampledStrokes = strokes.map((stroke) => resamplePolyline(stroke, spacing));
 
   const isRow = isRowDrill(drill);
@@ -155,5 +156,5 @@ export function compareWithIdeal(drill: BrushDrill, strokes: readonly Polyline[]
   const matches = segments.map((segment) =>
     matchSegment(segment, isRow ? (pathSamples[segment.pathIndex] ?? []) : samples),
   );
-  return { idealPaths, segments, strokeSamples, pathSamples, matches };
+  return { idealPaths, segments, paintLength, strokeSamples, pathSamples, matches };
 }

@@ -11,18 +11,24 @@ interface Deformation {
   getDisplacement: (position: Point, segment: Segment) => Point;
   positiveFault: BrushFault;
   negativeFault: BrushFault;
+  /** Above 1, it wins against a less simple deformation that fits about as well. */
+  weight?: number;
 }
+
+const SHIFT_WEIGHT = 1.05;
 
 const HORIZONTAL_SHIFT: Deformation = {
   getDisplacement: () => ({ x: 1, y: 0 }),
   positiveFault: "tooFarRight",
   negativeFault: "tooFarLeft",
+  weight: SHIFT_WEIGHT,
 };
 
 const VERTICAL_SHIFT: Deformation = {
   getDisplacement: () => ({ x: 0, y: 1 }),
   positiveFault: "tooLow",
   negativeFault: "tooHigh",
+  weight: SHIFT_WEIGHT,
 };
 
 /** Rotates about a point `pivotY` below the centroid. */
@@ -31,15 +37,6 @@ function createLean(pivotY: number): Deformation {
     getDisplacement: ({ x, y }) => ({ x: pivotY - y, y: x }),
     positiveFault: "leansRight",
     negativeFault: "leansLeft",
-  };
-}
-
-/** Stretches vertically from a line `anchorY` below the centroid. */
-function createDepthChange(anchorY: number): Deformation {
-  return {
-    getDisplacement: ({ y }) => ({ x: 0, y: y - anchorY }),
-    positiveFault: "tooDeep",
-    negativeFault: "tooFlat",
   };
 }
 
@@ -62,26 +59,41 @@ function createWidthChange(positiveFault: BrushFault, negativeFault: BrushFault)
   return { getDisplacement: ({ x }) => ({ x, y: 0 }), positiveFault, negativeFault };
 }
 
-/** A lean or a change of depth can start from the figure's top, middle or bottom. */
+/** `anchors` are the heights from which a lean or a stretch can start. */
 function listDeformations(kind: BrushDrill["kind"], anchors: number[]): Deformation[] {
   const leans = anchors.map(createLean);
+
+  function createHeightChanges(positiveFault: BrushFault, negativeFault: BrushFault): Deformation[] {
+    return anchors.map((anchorY) => ({
+      getDisplacement: ({ y }) => ({ x: 0, y: y - anchorY }),
+      positiveFault,
+      negativeFault,
+    }));
+  }
+
   switch (kind) {
     case "line":
       return [...leans, BOW];
     case "stripes":
       return [...leans, BOW, createWidthChange("gapsTooWide", "gapsTooNarrow")];
     case "dots":
+      return [...leans, ...createHeightChanges("gapsTooWide", "gapsTooNarrow")];
+    case "arch":
+      return [...createHeightChanges("tooDeep", "tooFlat"), createWidthChange("tooWide", "tooNarrow")];
+    case "wave":
       return [
         ...leans,
-        { ...SIZE_CHANGE, positiveFault: "gapsTooWide", negativeFault: "gapsTooNarrow" },
+        ...createHeightChanges("bendsTooLong", "bendsTooShort"),
+        createWidthChange("bendsTooWide", "bendsTooFlat"),
       ];
-    case "arch":
-      return [...anchors.map(createDepthChange), createWidthChange("tooWide", "tooNarrow")];
-    case "wave":
-      return [...leans, createWidthChange("bendsTooWide", "bendsTooFlat")];
     case "motif":
     case "mirroredMotif":
-      return [...leans, SIZE_CHANGE, createWidthChange("tooWide", "tooNarrow")];
+      return [
+        ...leans,
+        SIZE_CHANGE,
+        ...createHeightChanges("tooTall", "tooShort"),
+        createWidthChange("tooWide", "tooNarrow"),
+      ];
   }
 }
 
@@ -109,7 +121,7 @@ export function fitDeformations(
   );
 
   return [HORIZONTAL_SHIFT, VERTICAL_SHIFT, ...listDeformations(kind, anchors)].map(
-    ({ getDisplacement, positiveFault, negativeFault }) => {
+    ({ getDisplacement, positiveFault, negativeFault, weight = 1 }) => {
       const basis = matches.flatMap(({ segment }) =>
         getVisibleComponents(getDisplacement(getPosition(segment), segment), segment),
       );
@@ -117,7 +129,7 @@ export function fitDeformations(
       const componentsPerMatch = basis.length / Math.max(1, matches.length);
       return {
         fault: factor > 0 ? positiveFault : negativeFault,
-        size: Math.abs(factor) * calculateRootMeanSquare(basis) * Math.sqrt(componentsPerMatch),
+        size: weight * Math.abs(factor) * calculateRootMeanSquare(basis) * Math.sqrt(componentsPerMatch),
       };
     },
   );

@@ -26,8 +26,12 @@ export type BrushFault =
   | "tooFlat"
   | "tooLarge"
   | "tooSmall"
+  | "tooTall"
+  | "tooShort"
   | "tooWide"
   | "tooNarrow"
+  | "bendsTooLong"
+  | "bendsTooShort"
   | "bendsTooWide"
   | "bendsTooFlat";
 

@@ -1,6 +1,6 @@
 import type { BrushDrill } from "@halfmoon/content";
 import { calculateDistance, type Point } from "../geometry/point.ts";
-import { type Comparison, isRowDrill, type Projection, type SegmentMatch } from "./comparison.ts";
+import { type Comparison, isRowDrill, type Projection, type Segment, type SegmentMatch } from "./comparison.ts";
 import { calculateRowPosition } from "./pairing.ts";
 import { calculateCentroid } from "./polyline.ts";
 import {
@@ -13,8 +13,10 @@ import {
 
 /** A segment is fully covered by paint within `full` nail units, and not at all beyond `none`. */
 const COVER_DISTANCES = { full: 2, none: 7 };
-/** About 24 nail units: a deviation that turns around within this length is wobble. */
-const WOBBLE_WINDOW_SEGMENT_COUNT = 8;
+/** Distance beyond `start` nail units counts at `slope`, so that one slip cannot erase a good line. */
+const FAR_PAINT = { start: 12, slope: 0.35 };
+/** In segments. A deviation that turns around within a window, about 24 nail units, is wobble. */
+const WOBBLE_WINDOW_RADIUS = 4;
 
 /** Lengths are in nail units, and 0 is perfect. */
 export interface Measurements {
@@ -29,12 +31,16 @@ export interface Measurements {
   spacingError: number | undefined;
 }
 
+function dampenDistance(distance: number): number {
+  return Math.min(distance, FAR_PAINT.start + FAR_PAINT.slope * (distance - FAR_PAINT.start));
+}
+
 /** Every painted path counts equally, so that one dragged dot does not outweigh the others. */
 function measureDeviation({ pathSamples }: Comparison): number {
   return calculateRootMeanSquare(
     pathSamples
       .filter((samples) => samples.length > 0)
-      .map((samples) => calculateRootMeanSquare(samples.map(({ distance }) => distance))),
+      .map((samples) => calculateRootMeanSquare(samples.map(({ distance }) => dampenDistance(distance)))),
   );
 }
 
@@ -45,61 +51,56 @@ function calculateCoveredFraction(match: SegmentMatch | undefined, tolerance: nu
   return Math.min(1, Math.max(0, (none - match.coverDistance / tolerance) / (none - full)));
 }
 
-/** Returns the RMS distance of `samples` from their own straight trend. */
-function calculateTrendResidual(samples: readonly Projection[]): number {
+/** Returns the RMS distance of `samples` from their own straight trend in `direction`. */
+function calculateTrendResidual(samples: readonly Projection[], direction: Point): number {
   const offsets = subtractMean(samples.map(({ across }) => across));
-  const origin = samples[0]?.segment;
-  const positions = subtractMean(
-    samples.map(
-      ({ point }) => point.x * (origin?.tangent.x ?? 0) + point.y * (origin?.tangent.y ?? 0),
-    ),
-  );
+  const positions = subtractMean(samples.map(({ point }) => point.x * direction.x + point.y * direction.y));
   const slope = fitFactor(offsets, positions);
   return calculateRootMeanSquare(
     offsets.map((offset, index) => offset - slope * (positions[index] as number)),
   );
 }
 
-/** The median over short windows ignores corners, where any offset changes abruptly. */
-function measureLineWobble({ segments, strokeSamples }: Comparison): number {
-  const samples = strokeSamples.flat();
+/** The median over short, overlapping windows ignores corners, where any offset changes abruptly. */
+function measureLineWobble({ segments, pathSamples }: Comparison): number {
   const residuals: number[] = [];
-  for (let start = 0; start < segments.length; start += WOBBLE_WINDOW_SEGMENT_COUNT / 2) {
+  for (let index = 0; index < segments.length; index += WOBBLE_WINDOW_RADIUS) {
+    const { pathIndex, tangent } = segments[index] as Segment;
     const windowSegments = new Set(
-      segments
-        .slice(start, start + WOBBLE_WINDOW_SEGMENT_COUNT)
-        .filter(({ pathIndex }) => pathIndex === segments[start]?.pathIndex),
+      segments.slice(Math.max(0, index - WOBBLE_WINDOW_RADIUS), index + WOBBLE_WINDOW_RADIUS),
     );
-    const windowSamples = samples.filter(({ segment }) => windowSegments.has(segment));
-    if (windowSamples.length > 2) residuals.push(calculateTrendResidual(windowSamples));
+    const samples = pathSamples[pathIndex]?.filter(({ segment }) => windowSegments.has(segment)) ?? [];
+    if (samples.length > 2) residuals.push(calculateTrendResidual(samples, tangent));
   }
   return calculateMedian(residuals);
 }
 
-/** Returns how far the dots were dragged, as the RMS radius of the paint around each one. */
-function measureDotSmear({ pathSamples }: Comparison): number {
+/** Returns how far the dots were dragged, as the RMS radius of each stroke. */
+function measureDotSmear({ strokeSamples }: Comparison): number {
   return calculateRootMeanSquare(
-    pathSamples
-      .filter((samples) => samples.length > 0)
-      .map((samples) => {
-        const centroid = calculateCentroid(samples.map(({ point }) => point));
-        return calculateRootMeanSquare(
-          samples.map(({ point }) => calculateDistance(point, centroid)),
-        );
-      }),
+    strokeSamples.map((samples) => {
+      const points = samples.map(({ point }) => point);
+      const centroid = calculateCentroid(points);
+      return calculateRootMeanSquare(points.map((point) => calculateDistance(point, centroid)));
+    }),
   );
 }
 
-/** Segment `index` mirrors segment `-1 - index`, and both have their normal on the same side. */
-function measureAsymmetry({ matches }: Comparison): number {
+/**
+ * Segment `index` mirrors segment `-1 - index`, and both have their normal on the same side. A pair
+ * counts as far as both are covered.
+ */
+function measureAsymmetry({ matches }: Comparison, coveredFractions: number[]): number {
   return calculateRootMeanSquare(
-    matches.map(
-      (match, index) => ((match?.across ?? 0) - (matches.at(-1 - index)?.across ?? 0)) / 2,
-    ),
+    matches.map((match, index) => {
+      const difference = (match?.across ?? 0) - (matches.at(-1 - index)?.across ?? 0);
+      const weight = Math.min(coveredFractions[index] ?? 0, coveredFractions.at(-1 - index) ?? 0);
+      return (weight * difference) / 2;
+    }),
   );
 }
 
-/** Returns the standard deviation of the gaps between neighboring stripes or dots. */
+/** Returns the error per stripe or dot that explains how much their gaps vary. */
 function measureSpacingError({ idealPaths, pathSamples }: Comparison): number | undefined {
   const positions = pathSamples.map((samples) =>
     samples.length > 0
@@ -115,7 +116,7 @@ function measureSpacingError({ idealPaths, pathSamples }: Comparison): number | 
     .filter(Number.isFinite);
   if (gaps.length < 2) return undefined;
   const [first, second] = idealPaths.map(calculateCentroid) as [Point, Point];
-  return calculateRootMeanSquare(subtractMean(gaps)) * calculateDistance(first, second);
+  return calculateRootMeanSquare(subtractMean(gaps)) * calculateDistance(first, second) * Math.SQRT1_2;
 }
 
 export function measureComparison(
@@ -124,13 +125,12 @@ export function measureComparison(
   tolerance: number,
 ): Measurements {
   const isSymmetric = drill.kind === "arch" || drill.kind === "mirroredMotif";
+  const coveredFractions = comparison.matches.map((match) => calculateCoveredFraction(match, tolerance));
   return {
     deviation: measureDeviation(comparison),
-    coverage: calculateMean(
-      comparison.matches.map((match) => calculateCoveredFraction(match, tolerance)),
-    ),
+    coverage: calculateMean(coveredFractions),
     wobble: drill.kind === "dots" ? measureDotSmear(comparison) : measureLineWobble(comparison),
-    asymmetry: isSymmetric ? measureAsymmetry(comparison) : undefined,
+    asymmetry: isSymmetric ? measureAsymmetry(comparison, coveredFractions) : undefined,
     spacingError: isRowDrill(drill) ? measureSpacingError(comparison) : undefined,
   };
 }

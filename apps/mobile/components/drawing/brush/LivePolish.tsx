@@ -1,12 +1,12 @@
 import type { BrushDrill } from "@halfmoon/content";
 import { Fragment, type ReactNode } from "react";
-import Animated, { type SharedValue, useAnimatedProps } from "react-native-reanimated";
-import { Path, type PathProps } from "react-native-svg";
+import { type SharedValue, useAnimatedProps } from "react-native-reanimated";
+import type { PathProps } from "react-native-svg";
+import { AnimatedPath } from "../AnimatedPath";
 import { Drawing } from "../Drawing";
 import { DRILL_VIEW_BOX } from "./DrillScene";
 import { getPolishLayers } from "./Polish";
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** A move without a line, which paints nothing. */
 const EMPTY_PATH = "M0 0";

@@ -1,6 +1,7 @@
 import type { BrushDrill } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { Path, type PathProps } from "react-native-svg";
+import { darkenColor, lightenColor } from "../design/pigments";
 import { ROUND_LINE_PROPS } from "./strokePath";
 
 /** In nail units. */
@@ -8,25 +9,19 @@ export function getBrushWidth({ kind }: BrushDrill): number {
   return kind === "dots" ? 11 : 5;
 }
 
-/** Moves each channel of `hex` toward `targetChannel` (0 to 255) by `fraction`. */
-function mixColor(hex: string, targetChannel: number, fraction: number): string {
-  const channels = [1, 3, 5].map((start) => Number.parseInt(hex.slice(start, start + 2), 16));
-  return `rgb(${channels.map((value) => Math.round(value + (targetChannel - value) * fraction))})`;
-}
-
 /**
  * Returns the layers of a bead of polish, bottom first: shadow, rim, body, sheen and glint. They
  * are opaque, so that paths which overlap show no seam.
  */
-export function getPolishLayers(drill: BrushDrill): (PathProps & { stroke: string })[] {
+export function getPolishLayers(drill: BrushDrill): (PathProps)[] {
   const { baseHex, polishHex } = drill;
   const layers = [
-    { stroke: mixColor(baseHex, 0, 0.2), width: 1.02, offset: 0.1 },
-    { stroke: mixColor(polishHex, 0, 0.16), width: 1, offset: 0 },
+    { stroke: darkenColor(baseHex, 0.2), width: 1.02, offset: 0.1 },
+    { stroke: darkenColor(polishHex, 0.16), width: 1, offset: 0 },
     { stroke: polishHex, width: 0.8, offset: -0.05 },
-    { stroke: mixColor(polishHex, 255, 0.16), width: 0.42, offset: -0.12 },
+    { stroke: lightenColor(polishHex, 0.16), width: 0.42, offset: -0.12 },
     {
-      stroke: mixColor(polishHex, 255, 0.72),
+      stroke: lightenColor(polishHex, 0.72),
       width: drill.kind === "dots" ? 0.2 : 0.11,
       offset: -0.17,
     },

@@ -8,6 +8,8 @@ interface FaultExplanation {
 
 const CORNER_TIP = "Dot both corners first, then join them.";
 const SIDEWAYS_TIP = "Look straight down on the nail and mark its center before you start.";
+const HEIGHT_TIP = "Dot its top and bottom first, and fit the curves between them.";
+const BEND_SPACING_TIP = "Divide the nail into thirds with tiny dots, and give each third one bend.";
 const LEAN_TIP = "Dot both ends first, then keep your eyes on the far one as you pull.";
 
 export const FAULT_EXPLANATIONS: Record<BrushFault, FaultExplanation> = {
@@ -101,6 +103,8 @@ export const FAULT_EXPLANATIONS: Record<BrushFault, FaultExplanation> = {
     finding: "It came out too small.",
     tip: "Dot its top, bottom and sides first, and paint all the way out to them.",
   },
+  tooTall: { finding: "It came out too tall.", tip: HEIGHT_TIP },
+  tooShort: { finding: "It came out too short.", tip: HEIGHT_TIP },
   tooWide: {
     finding: "It came out too wide.",
     tip: "Dot its widest points first, and check the space left on each side.",
@@ -109,6 +113,8 @@ export const FAULT_EXPLANATIONS: Record<BrushFault, FaultExplanation> = {
     finding: "It came out too narrow.",
     tip: "Dot its widest points first, and swing the brush out to meet them.",
   },
+  bendsTooLong: { finding: "The bends are too far apart.", tip: BEND_SPACING_TIP },
+  bendsTooShort: { finding: "The bends are bunched together.", tip: BEND_SPACING_TIP },
   bendsTooWide: {
     finding: "The bends swing too wide.",
     tip: "Dot the peak of each bend, and start to turn just before you reach it.",
