@@ -4,7 +4,10 @@ import type { Page } from "@playwright/test";
 
 /** Returns a function that converts nail units to page coordinates on the open drill. */
 export async function createPageMapping(page: Page): Promise<(point: Point) => Point> {
-  const svg = page.getByRole("img", { name: /^Painting area/ }).locator("svg").first();
+  const svg = page
+    .getByRole("img", { name: /^Painting area/ })
+    .locator("svg")
+    .first();
   // A trial click waits until the canvas has stopped moving.
   await page.getByTestId("task-canvas").click({ trial: true });
   const { scale, x, y } = await svg.evaluate((element: SVGSVGElement) => {
@@ -27,9 +30,16 @@ export async function drawStrokes(page: Page, strokes: readonly Polyline[]) {
 }
 
 /** Paints the ideal strokes of the open drill, with each point passed through `distortPoint`. */
-export async function drawDrillStroke(page: Page, drillId: string, distortPoint = (point: Point) => point) {
+export async function drawDrillStroke(
+  page: Page,
+  drillId: string,
+  distortPoint = (point: Point) => point,
+) {
   const paths = getIdealPaths(findBrushDrill(drillId));
-  await drawStrokes(page, paths.map((path) => path.map(distortPoint)));
+  await drawStrokes(
+    page,
+    paths.map((path) => path.map(distortPoint)),
+  );
 }
 
 /** Makes a smile line lopsided. */

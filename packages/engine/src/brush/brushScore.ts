@@ -12,11 +12,14 @@ const STAGE_TOLERANCES: Record<BrushStage, number> = { trace: 1, dots: 1.15, fre
 /** An error of up to `free` nail units costs nothing, and `scale` more leaves 1/e of the score. */
 const FALLOFF = { free: 0.5, scale: 7, exponent: 1.7 };
 const WOBBLE_WEIGHT = 1.5;
+/** Wobble beyond `start` nail units no longer reads as a line, and costs `weight` more. */
+const SPREAD = { start: 3.5, weight: 3.5 };
+const DISPLACEMENT_WEIGHT = 2;
 const EVENNESS_WEIGHT = 0.8;
 /** Shown on its own, wobble or unevenness is magnified to use the range of its bar. */
 const METRIC_MAGNIFICATION = 1.6;
-/** From this score on, no fault is named. */
-const FAULTLESS_SCORE = 92;
+/** From this score on, no fault is named unless some paint strays. */
+const FAULTLESS_SCORE = 93;
 /** Paint farther than this from the ideal, in nail units, is marked. */
 const STRAY_DISTANCE = 4;
 
@@ -59,7 +62,7 @@ export function scoreBrushStrokes(
   const tolerance = STAGE_TOLERANCES[stage];
   const comparison = compareWithIdeal(drill, strokes);
   const measurements = measureComparison(drill, comparison, tolerance);
-  const { deviation, coverage, wobble, asymmetry, spacingError } = measurements;
+  const { deviation, coverage, wobble, displacement, asymmetry, spacingError } = measurements;
 
   function calculateFalloff(error: number): number {
     const excess = Math.max(0, error / tolerance - FALLOFF.free);
@@ -68,7 +71,8 @@ export function scoreBrushStrokes(
 
   const totalError = Math.hypot(
     deviation,
-    WOBBLE_WEIGHT * wobble,
+    WOBBLE_WEIGHT * wobble + SPREAD.weight * Math.max(0, wobble - SPREAD.start),
+    DISPLACEMENT_WEIGHT * displacement,
     EVENNESS_WEIGHT * (asymmetry ?? spacingError ?? 0),
   );
   const score = Math.round(100 * calculateFalloff(totalError) * coverage ** 2);
@@ -86,12 +90,15 @@ export function scoreBrushStrokes(
     fractions.push(["spacing", calculateFalloff(METRIC_MAGNIFICATION * spacingError)]);
   }
 
+  const strayRuns = comparison.strokeSamples.flatMap((samples) =>
+    findStrayRuns(samples, STRAY_DISTANCE * tolerance),
+  );
+  const isFaultless = score >= FAULTLESS_SCORE && strayRuns.length === 0;
+
   return {
     score,
     metrics: fractions.map(([name, fraction]) => ({ name, score: Math.round(100 * fraction) })),
-    fault: score < FAULTLESS_SCORE ? findMainFault(drill, comparison, measurements) : undefined,
-    strayRuns: comparison.strokeSamples.flatMap((samples) =>
-      findStrayRuns(samples, STRAY_DISTANCE * tolerance),
-    ),
+    fault: isFaultless ? undefined : findMainFault(drill, comparison, measurements),
+    strayRuns,
   };
 }

@@ -6,9 +6,10 @@ import { calculateLength, type Polyline, resamplePolyline } from "./polyline.ts"
 
 const SAMPLE_SPACING = 1;
 /** Long paint is sampled more coarsely, which bounds the cost of the two nearest-point searches. */
-const MAX_SAMPLE_COUNT = 450;
+const MAX_SAMPLE_COUNT = 360;
 /** Paint beside a segment still covers it: distance across counts this much of distance along. */
-const ACROSS_WEIGHT = 1 / 3;
+export const ACROSS_WEIGHT = 1 / 3;
+const FINGER_AXIS = { x: 0, y: -1 };
 
 /** A short, straight part of an ideal path. A dot is one segment with a `halfLength` of 0. */
 export interface Segment {
@@ -32,8 +33,6 @@ export interface Projection {
 }
 
 export interface SegmentMatch extends Projection {
-  /** The distance, with its `across` part weighted by `ACROSS_WEIGHT`. */
-  coverDistance: number;
   /** The distance from the same point to its own nearest segment. */
   sampleDistance: number;
 }
@@ -57,7 +56,7 @@ export function isRowDrill({ kind }: BrushDrill): boolean {
 function splitIntoSegments(path: Polyline, pathIndex: number): Segment[] {
   if (path.length === 1) {
     const center = path[0] as Point;
-    return [{ pathIndex, center, tangent: { x: 0, y: -1 }, halfLength: 0, pathFraction: 0.5 }];
+    return [{ pathIndex, center, tangent: FINGER_AXIS, halfLength: 0, pathFraction: 0.5 }];
   }
   return path.slice(1).map((end, index) => {
     const start = path[index] as Point;
@@ -72,63 +71,65 @@ function splitIntoSegments(path: Polyline, pathIndex: number): Segment[] {
   });
 }
 
-/** The inner loop of scoring. It avoids calls and allocation, which are slow without a JIT. */
-function calculateSquaredDistance(point: Point, segment: Segment, acrossWeight: number): number {
-  const { center, tangent } = segment;
+function projectPoint(point: Point, segment: Segment): Projection {
+  const { center, tangent, halfLength } = segment;
   const x = point.x - center.x;
   const y = point.y - center.y;
   const along = x * tangent.x + y * tangent.y;
-  const across = (y * tangent.x - x * tangent.y) * acrossWeight;
-  const beyondEnd = (along < 0 ? -along : along) - segment.halfLength;
-  return across * across + (beyondEnd > 0 ? beyondEnd * beyondEnd : 0);
+  const across = y * tangent.x - x * tangent.y;
+  const beyondEnd = Math.max(0, Math.abs(along) - halfLength);
+  return { point, segment, along, across, distance: Math.hypot(across, beyondEnd) };
 }
 
-function projectPoint(point: Point, segment: Segment): Projection {
-  const { center, tangent } = segment;
-  const x = point.x - center.x;
-  const y = point.y - center.y;
-  return {
-    point,
-    segment,
-    along: x * tangent.x + y * tangent.y,
-    across: y * tangent.x - x * tangent.y,
-    distance: Math.sqrt(calculateSquaredDistance(point, segment, 1)),
-  };
-}
-
-function findMinimum<Item>(
-  items: readonly Item[],
-  getCost: (item: Item) => number,
-): Item | undefined {
-  let bestItem: Item | undefined;
-  let bestCost = Number.POSITIVE_INFINITY;
-  for (let index = 0; index < items.length; index++) {
-    const cost = getCost(items[index] as Item);
+/**
+ * Returns the index of the point nearest to `origin`, with distance across the unit vector `axis`
+ * multiplied by `acrossWeight`. This is the inner loop of scoring, so it calls nothing.
+ */
+function findNearestIndex(
+  points: Polyline,
+  origin: Point,
+  axis: Point,
+  acrossWeight: number,
+): number {
+  const { x: originX, y: originY } = origin;
+  const { x: axisX, y: axisY } = axis;
+  let nearestIndex = 0;
+  let threshold = Number.POSITIVE_INFINITY;
+  for (let index = 0, count = points.length; index < count; index++) {
+    const point = points[index] as Point;
+    const x = point.x - originX;
+    const y = point.y - originY;
+    const along = x * axisX + y * axisY;
+    if (along * along >= threshold) continue;
+    const across = (y * axisX - x * axisY) * acrossWeight;
+    const squaredDistance = along * along + across * across;
+    if (squaredDistance >= threshold) continue;
+    nearestIndex = index;
     // The epsilon resolves ties by order, so that rounding noise cannot decide them.
-    if (cost < bestCost - 1e-9) {
-      bestItem = items[index];
-      bestCost = cost;
-    }
+    threshold = squaredDistance - 1e-9;
   }
-  return bestItem;
+  return nearestIndex;
 }
 
-function projectOntoNearest(point: Point, segments: readonly Segment[]): Projection {
-  const nearest = findMinimum(segments, (segment) => calculateSquaredDistance(point, segment, 1));
-  return projectPoint(point, nearest as Segment);
-}
-
-function matchSegment(segment: Segment, samples: readonly Projection[]): SegmentMatch | undefined {
-  const weight = segment.halfLength === 0 ? 1 : ACROSS_WEIGHT;
-  const sample = findMinimum(samples, ({ point }) =>
-    calculateSquaredDistance(point, segment, weight),
+function projectStroke(stroke: Polyline, segments: readonly Segment[]): Projection[] {
+  const centers = segments.map(({ center }) => center);
+  return stroke.map((point) =>
+    projectPoint(point, segments[findNearestIndex(centers, point, FINGER_AXIS, 1)] as Segment),
   );
-  if (!sample) return undefined;
-  return {
-    ...projectPoint(sample.point, segment),
-    coverDistance: Math.sqrt(calculateSquaredDistance(sample.point, segment, weight)),
-    sampleDistance: sample.distance,
-  };
+}
+
+function matchSegments(
+  segments: readonly Segment[],
+  samples: readonly Projection[],
+): (SegmentMatch | undefined)[] {
+  const points = samples.map(({ point }) => point);
+  return segments.map((segment) => {
+    const { center, tangent, halfLength } = segment;
+    const acrossWeight = halfLength === 0 ? 1 : ACROSS_WEIGHT;
+    const sample = samples[findNearestIndex(points, center, tangent, acrossWeight)];
+    if (!sample) return undefined;
+    return { ...projectPoint(sample.point, segment), sampleDistance: sample.distance };
+  });
 }
 
 /** Relates the paint to the ideal in both directions: paint to segment, and segment to paint. */
@@ -146,15 +147,15 @@ export function compareWithIdeal(drill: BrushDrill, strokes: readonly Polyline[]
     ? pairStrokesWithPaths(resampledStrokes, idealPaths).map((index) => pathSegments[index])
     : [];
   const strokeSamples = resampledStrokes.map((stroke, index) =>
-    stroke.map((point) => projectOntoNearest(point, candidatesByStroke[index] ?? segments)),
+    projectStroke(stroke, candidatesByStroke[index] ?? segments),
   );
 
   const samples = strokeSamples.flat();
   const pathSamples = idealPaths.map((_, pathIndex) =>
     samples.filter(({ segment }) => segment.pathIndex === pathIndex),
   );
-  const matches = segments.map((segment) =>
-    matchSegment(segment, isRow ? (pathSamples[segment.pathIndex] ?? []) : samples),
+  const matches = pathSegments.flatMap((ownSegments, pathIndex) =>
+    matchSegments(ownSegments, isRow ? (pathSamples[pathIndex] ?? []) : samples),
   );
   return { idealPaths, segments, paintLength, strokeSamples, pathSamples, matches };
 }

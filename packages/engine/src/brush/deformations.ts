@@ -11,24 +11,23 @@ interface Deformation {
   getDisplacement: (position: Point, segment: Segment) => Point;
   positiveFault: BrushFault;
   negativeFault: BrushFault;
-  /** Above 1, it wins against a less simple deformation that fits about as well. */
+  /** Above 1, it wins against another deformation that fits about as well. */
   weight?: number;
 }
-
-const SHIFT_WEIGHT = 1.05;
 
 const HORIZONTAL_SHIFT: Deformation = {
   getDisplacement: () => ({ x: 1, y: 0 }),
   positiveFault: "tooFarRight",
   negativeFault: "tooFarLeft",
-  weight: SHIFT_WEIGHT,
+  weight: 1.05,
 };
 
 const VERTICAL_SHIFT: Deformation = {
   getDisplacement: () => ({ x: 0, y: 1 }),
   positiveFault: "tooLow",
   negativeFault: "tooHigh",
-  weight: SHIFT_WEIGHT,
+  // Both shifts fit a diagonal equally well, and this one is easier to see.
+  weight: 1.06,
 };
 
 /** Rotates about a point `pivotY` below the centroid. */
@@ -47,6 +46,7 @@ const BOW: Deformation = {
   },
   positiveFault: "bowed",
   negativeFault: "bowed",
+  weight: 1.05,
 };
 
 const SIZE_CHANGE: Deformation = {
@@ -63,7 +63,10 @@ function createWidthChange(positiveFault: BrushFault, negativeFault: BrushFault)
 function listDeformations(kind: BrushDrill["kind"], anchors: number[]): Deformation[] {
   const leans = anchors.map(createLean);
 
-  function createHeightChanges(positiveFault: BrushFault, negativeFault: BrushFault): Deformation[] {
+  function createHeightChanges(
+    positiveFault: BrushFault,
+    negativeFault: BrushFault,
+  ): Deformation[] {
     return anchors.map((anchorY) => ({
       getDisplacement: ({ y }) => ({ x: 0, y: y - anchorY }),
       positiveFault,
@@ -79,7 +82,10 @@ function listDeformations(kind: BrushDrill["kind"], anchors: number[]): Deformat
     case "dots":
       return [...leans, ...createHeightChanges("gapsTooWide", "gapsTooNarrow")];
     case "arch":
-      return [...createHeightChanges("tooDeep", "tooFlat"), createWidthChange("tooWide", "tooNarrow")];
+      return [
+        ...createHeightChanges("tooDeep", "tooFlat"),
+        createWidthChange("tooWide", "tooNarrow"),
+      ];
     case "wave":
       return [
         ...leans,
@@ -129,7 +135,11 @@ export function fitDeformations(
       const componentsPerMatch = basis.length / Math.max(1, matches.length);
       return {
         fault: factor > 0 ? positiveFault : negativeFault,
-        size: weight * Math.abs(factor) * calculateRootMeanSquare(basis) * Math.sqrt(componentsPerMatch),
+        size:
+          weight *
+          Math.abs(factor) *
+          calculateRootMeanSquare(basis) *
+          Math.sqrt(componentsPerMatch),
       };
     },
   );

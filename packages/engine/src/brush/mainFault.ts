@@ -20,7 +20,14 @@ const MISSING_PATH_FRACTION = 0.6;
 const UNEVEN_HALVES_FRACTION = 0.55;
 
 /** Makes the sizes of unlike faults comparable. Below 1, a more specific fault takes precedence. */
-const WEIGHTS = { wobble: 1.5, corner: 0.5, sideways: 0.6, spacing: 1.55, unevenHalves: 0.75, drift: 0.65 };
+const WEIGHTS = {
+  wobble: 1.8,
+  corner: 0.5,
+  sideways: 0.6,
+  spacing: 1.55,
+  unevenHalves: 0.75,
+  drift: 0.65,
+};
 
 /** One stroke, with the distance by which each sample is extra, or 0 if it is not. */
 interface StrokeExcess {
@@ -84,7 +91,8 @@ function findCornerFaults(idealHalfWidth: number, strokes: StrokeExcess[]): Faul
   const [left, right] = [sortedEnds[0], sortedEnds.at(-1)];
   if (!left || !right || left.x >= 0 || right.x <= 0) return [];
   // Ends that also differ sideways come from a shift, an overshoot or an early stop.
-  const heightDifference = Math.abs(right.y - left.y) - WEIGHTS.sideways * Math.abs(right.x + left.x);
+  const heightDifference =
+    Math.abs(right.y - left.y) - WEIGHTS.sideways * Math.abs(right.x + left.x);
   return [
     {
       fault: right.y > left.y ? "rightCornerLower" : "leftCornerLower",

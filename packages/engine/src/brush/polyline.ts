@@ -6,11 +6,13 @@ export type Polyline = readonly Point[];
 
 /** Returns the arc length from the first point to each point. */
 function calculateArcLengths(polyline: Polyline): number[] {
+  const arcLengths = [0];
   let arcLength = 0;
-  return polyline.map((point, index) => {
-    arcLength += calculateDistance(polyline[index - 1] ?? point, point);
-    return arcLength;
-  });
+  for (let index = 1; index < polyline.length; index++) {
+    arcLength += calculateDistance(polyline[index - 1] as Point, polyline[index] as Point);
+    arcLengths.push(arcLength);
+  }
+  return arcLengths;
 }
 
 export function calculateLength(polyline: Polyline): number {

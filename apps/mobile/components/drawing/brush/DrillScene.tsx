@@ -9,12 +9,13 @@ import { DRILL_NAIL_GEOMETRY } from "./DrillSwatch";
 import { getBrushWidth, Polish } from "./Polish";
 import { buildDotsPath, buildIdealPath, buildStrokesPath, ROUND_LINE_PROPS } from "./strokePath";
 
-export const DRILL_VIEW_BOX: ViewBox = { x: -72, y: -182, width: 144, height: 194 };
+export const DRILL_VIEW_BOX: ViewBox = { x: -76, y: -182, width: 152, height: 194 };
 
 /** The overlay lies on the nail, whose colors do not follow the theme. */
 export const OVERLAY_COLORS = { ideal: "#1f7a3d", casing: "#ffffff", stray: "#ff6a3c" };
 const GUIDE_COLOR = "#4a2b33";
 
+/** The base is matte, because a highlight on it would read as a painted line. */
 export function DrillNail({
   drill,
   skinTone,
@@ -25,7 +26,7 @@ export function DrillNail({
   return (
     <Drawing viewBox={DRILL_VIEW_BOX}>
       <Finger skinTone={skinTone} />
-      <Nail geometry={DRILL_NAIL_GEOMETRY}>
+      <Nail geometry={DRILL_NAIL_GEOMETRY} finish="matte">
         <NailFill fill={drill.baseHex} />
       </Nail>
     </Drawing>
@@ -43,7 +44,7 @@ function Guide({ drill, stage }: { drill: BrushDrill; stage: BrushStage }): Reac
         d={pathData}
         {...ROUND_LINE_PROPS}
         stroke={OVERLAY_COLORS.casing}
-        strokeOpacity={0.7}
+        strokeOpacity={0.42}
         strokeWidth={getBrushWidth(drill) + 1}
       />
       <Path

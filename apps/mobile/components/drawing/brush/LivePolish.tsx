@@ -7,7 +7,6 @@ import { Drawing } from "../Drawing";
 import { DRILL_VIEW_BOX } from "./DrillScene";
 import { getPolishLayers } from "./Polish";
 
-
 /** A move without a line, which paints nothing. */
 const EMPTY_PATH = "M0 0";
 

@@ -13,7 +13,7 @@ export function getBrushWidth({ kind }: BrushDrill): number {
  * Returns the layers of a bead of polish, bottom first: shadow, rim, body, sheen and glint. They
  * are opaque, so that paths which overlap show no seam.
  */
-export function getPolishLayers(drill: BrushDrill): (PathProps)[] {
+export function getPolishLayers(drill: BrushDrill): PathProps[] {
   const { baseHex, polishHex } = drill;
   const layers = [
     { stroke: darkenColor(baseHex, 0.2), width: 1.02, offset: 0.1 },

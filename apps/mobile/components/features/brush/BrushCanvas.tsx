@@ -53,8 +53,10 @@ export function BrushCanvas(props: BrushCanvasProps): ReactNode {
           <LivePolish drill={drill} settledPath={settledPath} tailPath={tailPath} />
         </View>
       </GestureDetector>
-      {result && <OverlayLegend hasStrayRuns={result.strayRuns.length > 0} />}
-      {!result && stage === "freehand" && <ReferenceCard drill={drill} />}
+      {result && <OverlayLegend drill={drill} hasStrayRuns={result.strayRuns.length > 0} />}
+      {size && !result && stage !== "trace" && (
+        <ReferenceCard drill={drill} canvasHeight={size.height} />
+      )}
     </TaskCanvas>
   );
 }

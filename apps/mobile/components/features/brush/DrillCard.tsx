@@ -1,7 +1,7 @@
 import { BRUSH_STAGES, type BrushDrill, type BrushStage } from "@halfmoon/content";
 import { findIncompleteStage, PASSING_SCORE, type TaskRecords } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { DrillSwatch } from "@/components/drawing/brush/DrillSwatch";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -14,6 +14,9 @@ import { getScoreTone } from "../task/ScoreMark";
 import { describeBestScore, getBestScore } from "./drillProgress";
 import { openDrill, STAGE_NAMES } from "./stages";
 
+/** At the default text size. With larger text, the three buttons wrap. */
+const STAGE_MIN_WIDTH = 80;
+
 interface DrillCardProps {
   drill: BrushDrill;
   records: TaskRecords;
@@ -21,6 +24,7 @@ interface DrillCardProps {
 
 function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushStage }): ReactNode {
   const styles = useStyles(themedStyles);
+  const { fontScale } = useWindowDimensions();
   const score = getBestScore(drill.id, stage, records);
   const isPassed = score !== undefined && score >= PASSING_SCORE;
   const isNext = stage === findIncompleteStage(drill.id, records);
@@ -28,7 +32,11 @@ function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushS
     <Touchable
       label={`${drill.title}, ${STAGE_NAMES[stage]}, ${describeBestScore(score)}`}
       onPress={() => openDrill(drill.id, stage)}
-      style={[styles.stage, isPassed && styles.passedStage]}
+      style={[
+        styles.stage,
+        { flexBasis: STAGE_MIN_WIDTH * fontScale },
+        isPassed && styles.passedStage,
+      ]}
     >
       <Text variant="secondaryStrong">{STAGE_NAMES[stage]}</Text>
       <View style={styles.status}>
@@ -78,7 +86,6 @@ const themedStyles = createThemedStyles((colors) => ({
   stages: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   stage: {
     flexGrow: 1,
-    minWidth: 80,
     alignItems: "center",
     padding: spacing.xs + 2,
     borderRadius: radius.control,

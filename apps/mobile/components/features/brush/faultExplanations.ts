@@ -9,7 +9,8 @@ interface FaultExplanation {
 const CORNER_TIP = "Dot both corners first, then join them.";
 const SIDEWAYS_TIP = "Look straight down on the nail and mark its center before you start.";
 const HEIGHT_TIP = "Dot its top and bottom first, and fit the curves between them.";
-const BEND_SPACING_TIP = "Divide the nail into thirds with tiny dots, and give each third one bend.";
+const BEND_SPACING_TIP =
+  "Divide the nail into thirds with tiny dots, and give each third one bend.";
 const LEAN_TIP = "Dot both ends first, then keep your eyes on the far one as you pull.";
 
 export const FAULT_EXPLANATIONS: Record<BrushFault, FaultExplanation> = {

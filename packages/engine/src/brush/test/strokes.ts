@@ -32,7 +32,10 @@ export function traceWithWobble(drill, { amplitude, wavelength = 18, phase = 0 }
   return getIdealPaths(drill).map((path, pathIndex) => {
     if (path.length === 1) {
       const angle = phase + pathIndex * wavelength;
-      return shiftStrokes([path], { x: amplitude * Math.cos(angle), y: amplitude * Math.sin(angle) })[0];
+      return shiftStrokes([path], {
+        x: amplitude * Math.cos(angle),
+        y: amplitude * Math.sin(angle),
+      })[0];
     }
     const points = resamplePolyline(path, 1);
     return points.map((point, index) => {
@@ -47,7 +50,10 @@ export function traceWithWobble(drill, { amplitude, wavelength = 18, phase = 0 }
 
 /** Returns the part of `stroke` between two fractions of its point count. */
 export function sliceStroke(stroke, startFraction, endFraction) {
-  return stroke.slice(Math.floor(stroke.length * startFraction), Math.ceil(stroke.length * endFraction));
+  return stroke.slice(
+    Math.floor(stroke.length * startFraction),
+    Math.ceil(stroke.length * endFraction),
+  );
 }
 
 /** Returns one stroke that zigzags over the whole nail in `passCount` passes. */
