@@ -7,8 +7,8 @@ import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDraw
 
 const GEOMETRY = getShapeGeometry("oval", 178);
 const RECEDED_EDGE =
-  "M-42 -146C-35 -149 -33 -157 -26 -161C-19 -165 -14 -162 -7 -165C0 -168 5 -167 11 -164C17 -161 22 -163 28 -158C33 -154 36 -148 42 -146";
-const BARE_RIM = `${RECEDED_EDGE}V-190H-42Z`;
+  "M-52 -146H-42C-35 -149 -33 -157 -26 -161C-19 -165 -14 -162 -7 -165C0 -168 5 -167 11 -164C17 -161 22 -163 28 -158C33 -154 36 -148 42 -146H52";
+const BARE_RIM = `${RECEDED_EDGE}V-190H-52Z`;
 const LIP_GLOSS =
   "M-31 -151Q-26 -160 -16 -159Q-25 -157 -31 -151ZM-7 -160Q1 -166 9 -160Q1 -163 -7 -160Z";
 
