@@ -3,6 +3,21 @@ import { findBrushDrill } from "./brushDrills.ts";
 import { designs, findDesign, getKitItem, getMotifPath, kitItems } from "./designs.ts";
 import { designSchema, kitItemSchema } from "./schemas/design.ts";
 
+const TOOL_MENTIONS = {
+  "liner-brush": /liner/,
+  "dotting-tool": /dotting tool/,
+  "flat-brush": /flat brush/,
+  "ombre-brush": /ombré brush/,
+  sponge: /sponge/,
+  tweezers: /tweezers/,
+  stamper: /stamp/,
+  "silicone-tool": /silicone tool/,
+  "top-coat": /(?<!matte )top coat/,
+  "matte-top-coat": /matte top coat/,
+  "builder-gel": /builder gel/,
+  "gem-gel": /gem gel/,
+};
+
 function countDistinct(items, field) {
   return new Set(items.map((item) => item[field])).size;
 }
@@ -59,6 +74,12 @@ describe.each(designs)("$id", (design) => {
   test("draws every color in its materials", () => {
     const colorIds = design.materialIds.filter((id) => getKitItem(id).kind === "color");
     expect(listDrawnItemIds(design)).toEqual(expect.arrayContaining(colorIds));
+  });
+
+  test("lists every tool that its steps name", () => {
+    const text = design.steps.join(" ").toLowerCase();
+    const namedIds = Object.keys(TOOL_MENTIONS).filter((id) => TOOL_MENTIONS[id].test(text));
+    expect(design.materialIds).toEqual(expect.arrayContaining(namedIds));
   });
 
   test("has one title per step", () => {

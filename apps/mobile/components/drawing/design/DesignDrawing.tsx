@@ -5,7 +5,6 @@ import { Circle, G } from "react-native-svg";
 import { Drawing } from "../Drawing";
 import { Finger } from "../Finger";
 import { DesignNail } from "./DesignNail";
-import { WHITE } from "./pigments";
 
 const FRAME = { width: 450, height: 400 };
 
@@ -19,8 +18,8 @@ const FINGERS: { position: NailPosition; transform: string }[] = [
 interface DesignDrawingProps {
   design: Design;
   skinTone: SkinTone;
-  /** The strength of the white disc behind the hand. */
-  moonOpacity: number;
+  /** The color of the disc behind the hand. */
+  moonColor: string;
   label?: string;
 }
 
@@ -28,13 +27,13 @@ interface DesignDrawingProps {
 export const DesignDrawing = memo(function DesignDrawing({
   design,
   skinTone,
-  moonOpacity,
+  moonColor,
   label,
 }: DesignDrawingProps): ReactNode {
   const top = -getDesignGeometry(design).length * 0.6 - 132;
   return (
     <Drawing viewBox={{ x: -FRAME.width / 2, y: top, ...FRAME }} align="bottom" label={label}>
-      <Circle cy={top + 286} r={268} fill={WHITE} fillOpacity={moonOpacity} />
+      <Circle cy={top + 286} r={268} fill={moonColor} />
       {FINGERS.map(({ position, transform }) => (
         <G key={position} transform={transform}>
           <Finger skinTone={skinTone} />

@@ -2,20 +2,20 @@ import type { Design } from "@halfmoon/content";
 import type { Theme } from "@/theme/useTheme";
 import { mixColors } from "./pigments";
 
-const BACKDROP_STRENGTHS = {
-  light: { tintFraction: 0.44, moonOpacity: 0.36 },
-  // The disc is bright enough for deep skin and black polish to stand out against it.
-  dark: { tintFraction: 0.38, moonOpacity: 0.34 },
+/** The moon stays pale in the dark theme, so that deep skin and black polish stand out on it. */
+const BACKDROP_MIXES = {
+  light: { groundFraction: 0.44, moonFraction: 0.28, moonBaseHex: "#ffffff" },
+  dark: { groundFraction: 0.24, moonFraction: 0.42, moonBaseHex: "#d8d3d3" },
 };
 
-/** Returns the ground behind a design: the theme's surface, tinted with the design's own hue. */
+/** Returns the ground behind a design and the disc behind its hand, tinted with the design's hue. */
 export function getBackdrop(
-  design: Design,
+  { backdropHex }: Design,
   { scheme, colors }: Theme,
-): { backgroundColor: string; moonOpacity: number } {
-  const { tintFraction, moonOpacity } = BACKDROP_STRENGTHS[scheme];
+): { backgroundColor: string; moonColor: string } {
+  const { groundFraction, moonFraction, moonBaseHex } = BACKDROP_MIXES[scheme];
   return {
-    backgroundColor: mixColors(colors.surface, design.backdropHex, tintFraction),
-    moonOpacity,
+    backgroundColor: mixColors(colors.surface, backdropHex, groundFraction),
+    moonColor: mixColors(moonBaseHex, backdropHex, moonFraction),
   };
 }

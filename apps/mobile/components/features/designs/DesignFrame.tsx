@@ -26,7 +26,9 @@ export function DesignFrame({ design, footer, children }: DesignFrameProps): Rea
     <Screen
       body="fixed"
       footer={footer}
-      header={<View style={{ backgroundColor, height: top, marginTop: -top }} />}
+      header={
+        <View style={[styles.statusBar, { backgroundColor, height: top + 1, marginTop: -top }]} />
+      }
     >
       <View style={[styles.header, isScrolled && { backgroundColor }]}>
         <StackHeader title={isScrolled ? design.name : undefined} />
@@ -50,6 +52,8 @@ export function DesignFrame({ design, footer, children }: DesignFrameProps): Rea
 }
 
 const styles = StyleSheet.create({
+  // The overlap hides the seam at a fractional inset.
+  statusBar: { marginBottom: -1 },
   header: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
   picture: { aspectRatio: 1.22, borderRadius: 0 },
 });

@@ -1,15 +1,31 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { screenStyles } from "@/components/layout/Screen";
 import { formatCount } from "@/components/ui/formatCount";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/tokens";
 import { DesignCard } from "./DesignCard";
-import { COLUMN_COUNT, type GridRow } from "./gridRows";
+import { COLUMN_COUNT, type GridCard, type GridRow } from "./gridRows";
 
 /** Fills a phone's screen. Every further row costs about 100 native views. */
 const INITIAL_ROW_COUNT = 3;
+
+/** Above this scale, a long name no longer fits half the screen. */
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+function CardRow({ cards }: { cards: GridCard[] }): ReactNode {
+  const isSingleColumn = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE;
+  const cellStyle = isSingleColumn ? undefined : styles.cell;
+  return (
+    <View style={isSingleColumn ? styles.column : styles.row}>
+      {cards.map((card) => (
+        <DesignCard key={card.design.id} {...card} style={cellStyle} />
+      ))}
+      {cards.length < COLUMN_COUNT && <View style={cellStyle} />}
+    </View>
+  );
+}
 
 function renderRow({ item: row }: { item: GridRow }): ReactElement {
   if (row.type === "heading") {
@@ -20,14 +36,7 @@ function renderRow({ item: row }: { item: GridRow }): ReactElement {
       </View>
     );
   }
-  return (
-    <View style={styles.row}>
-      {row.cards.map((card) => (
-        <DesignCard key={card.design.id} {...card} style={styles.cell} />
-      ))}
-      {row.cards.length < COLUMN_COUNT && <View style={styles.cell} />}
-    </View>
-  );
+  return <CardRow cards={row.cards} />;
 }
 
 export interface DesignGridProps {
@@ -56,5 +65,6 @@ export function DesignGrid({ ref, rows, header, emptyState }: DesignGridProps): 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   row: { flexDirection: "row", gap: spacing.md },
+  column: { gap: spacing.md },
   cell: { flex: 1 },
 });

@@ -18,10 +18,10 @@ interface DesignPictureProps {
 export function DesignPicture({ design, label, style }: DesignPictureProps): ReactNode {
   // A new tone redraws every mounted picture, which must not delay the picker.
   const skinTone = useDeferredValue(useSkinTone(design.skinTone));
-  const { backgroundColor, moonOpacity } = getBackdrop(design, useTheme());
+  const { backgroundColor, moonColor } = getBackdrop(design, useTheme());
   return (
     <View style={[styles.picture, { backgroundColor }, style]}>
-      <DesignDrawing design={design} skinTone={skinTone} moonOpacity={moonOpacity} label={label} />
+      <DesignDrawing design={design} skinTone={skinTone} moonColor={moonColor} label={label} />
     </View>
   );
 }

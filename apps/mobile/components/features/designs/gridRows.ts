@@ -3,7 +3,7 @@ import type { KitMatch } from "@halfmoon/engine";
 
 export const COLUMN_COUNT = 2;
 
-interface GridCard {
+export interface GridCard {
   design: Design;
   missingItemName?: string;
 }

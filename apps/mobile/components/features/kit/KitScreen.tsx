@@ -7,6 +7,7 @@ import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen, screenStyles } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Button } from "@/components/ui/Button";
+import { Divider } from "@/components/ui/Divider";
 import { formatCount } from "@/components/ui/formatCount";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
@@ -92,6 +93,7 @@ export function KitScreen(): ReactNode {
           />
         )}
       </QueryContent>
+      <Divider />
     </Screen>
   );
 }
