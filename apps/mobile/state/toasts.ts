@@ -19,6 +19,10 @@ export function dismissToast(): void {
   useToastStore.setState(({ queue }) => ({ queue: queue.slice(1) }));
 }
 
+export function clearToasts(): void {
+  useToastStore.setState({ queue: [] });
+}
+
 export function showSaveError(): void {
   showToast({ kind: "error", message: "We couldn’t save that. Please try again." });
 }

@@ -51,6 +51,13 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
-  text: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  // With large text, a wide trailing element wraps instead of squeezing the title.
+  text: { flexGrow: 1, flexBasis: 108 },
 });

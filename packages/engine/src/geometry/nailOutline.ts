@@ -61,13 +61,13 @@ function calculateSideCurve(geometry: NailGeometry, side: NailSide): SideCurve {
   const sign = side === "left" ? -1 : 1;
   const tipHalfWidth = side === "left" ? geometry.leftTipHalfWidth : geometry.rightTipHalfWidth;
   const taperLength = length + TAPER_START_Y;
+  const cornerWidth = tipHalfWidth * cornerRounding;
+  const cornerHeight = Math.min(cornerWidth * (1 + 0.25 * cornerRounding), taperLength * 0.75);
   // A rounder tip keeps the wall straight for longer, which makes the taper convex.
-  const controlOffset = taperLength * (0.24 + 0.22 * cornerRounding);
+  const controlOffset = (taperLength - cornerHeight) * (0.24 + 0.3 * cornerRounding);
   const taperControl = { x: sign * NAIL_HALF_WIDTH, y: TAPER_START_Y - controlOffset };
   const sharpCorner = { x: sign * tipHalfWidth, y: -length };
-  const cornerWidth = tipHalfWidth * cornerRounding;
-  const cornerHeight = cornerWidth * (1 + 0.2 * cornerRounding);
-  const cornerFraction = Math.min(0.95, cornerHeight / (taperLength - controlOffset));
+  const cornerFraction = cornerHeight / (taperLength - controlOffset);
   const cornerStart = interpolatePoint(sharpCorner, taperControl, cornerFraction);
   const cornerEnd = { x: sign * (tipHalfWidth - cornerWidth), y: -length };
   return {

@@ -1,6 +1,7 @@
-import { findTask } from "@halfmoon/content";
+import { findTask, type TypedTask } from "@halfmoon/content";
 import {
   calculateSessionXp,
+  calculateTaskXp,
   estimateMinutes,
   getPendingTasks,
   type PlannedTask,
@@ -17,7 +18,9 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import type { SessionDetails } from "@/state/session";
 import { allTaskRefs, useTaskRecords } from "@/state/taskRecords";
+import { spacing } from "@/theme/tokens";
 import { AreaTile } from "../task/AreaTile";
+import { AREA_PRESENTATIONS } from "../task/areas";
 import { ScoreLabel } from "../task/ScoreLabel";
 import { describePlanReason } from "./describePlanReason";
 
@@ -30,6 +33,11 @@ function getHeadline({ session, attempts }: SessionDetails): string {
   const taskCount = formatCount(pendingTasks.length, "task");
   const estimate = formatCount(estimateMinutes(pendingTasks), "minute");
   return `${taskCount}${session.status === "inProgress" ? " left" : ""}, about ${estimate}`;
+}
+
+/** A mistake task's title only describes its nail, which says little outside its own list. */
+function getTaskHeadline({ type, task }: TypedTask): string {
+  return type === "mistake" ? AREA_PRESENTATIONS.mistake.name : task.title;
 }
 
 function PlannedTaskRow({
@@ -45,8 +53,12 @@ function PlannedTaskRow({
   return (
     <ListRow
       leading={<AreaTile typedTask={typedTask} />}
-      title={typedTask.task.title}
-      subtitle={describePlanReason(plannedTask.reason, details.session.date)}
+      title={getTaskHeadline(typedTask)}
+      subtitle={
+        attempt
+          ? `+${calculateTaskXp(attempt.score)} XP`
+          : describePlanReason(plannedTask.reason, details.session.date)
+      }
       trailing={attempt && <ScoreLabel type={plannedTask.type} score={attempt.score} />}
     />
   );
@@ -62,7 +74,7 @@ function RefresherRow(): ReactNode {
       <Divider />
       <ListRow
         leading={<AreaTile typedTask={typedTask} />}
-        title={typedTask.task.title}
+        title={getTaskHeadline(typedTask)}
         subtitle="Optional refresher"
         onPress={() => router.push(`/task/${typedTask.task.id}`)}
       />
@@ -79,7 +91,7 @@ export function SessionCard({ details }: { details: SessionDetails }): ReactNode
         <Text variant="eyebrow" color={isDone ? "success" : "accent"}>
           Today’s session
         </Text>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" style={{ marginBottom: spacing.xs }}>
           {getHeadline(details)}
         </Text>
         {taskRefs.map((plannedTask) => (

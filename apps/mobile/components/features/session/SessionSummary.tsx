@@ -6,7 +6,7 @@ import {
   type Progress,
   SESSION_BONUS_XP,
 } from "@halfmoon/engine";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { BadgeEmblem } from "@/components/drawing/BadgeEmblem";
 import { goBack } from "@/components/layout/goBack";
@@ -21,6 +21,7 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useProgress } from "@/state/progress";
 import { combineQueries } from "@/state/queryClient";
 import { type SessionDetails, useSession } from "@/state/session";
+import { clearToasts } from "@/state/toasts";
 import { useToday } from "@/state/today";
 import type { ColorToken } from "@/theme/colors";
 import { spacing } from "@/theme/tokens";
@@ -58,7 +59,10 @@ function SummaryContent({
   const xp = calculateSessionXp(session, attempts);
   const streak = getCurrentStreak(progress, useToday());
   const meanScore = attempts.reduce((sum, { score }) => sum + score, 0) / attempts.length;
+  const newBadges = badges.filter(({ id }) => badgeIds.includes(id));
   useAnnouncement(`Session complete. ${xp} XP earned.`);
+  // The summary lists the new badges itself, and their toasts would cover it.
+  useEffect(clearToasts, []);
   return (
     <>
       <Celebration />
@@ -78,17 +82,15 @@ function SummaryContent({
           <Statistic value={String(streak)} label="day streak" color="warning" />
         </View>
       </Card>
-      {badges
-        .filter(({ id }) => badgeIds.includes(id))
-        .map(({ id, name, rule }) => (
-          <Card key={id} variant="list">
-            <ListRow
-              leading={<BadgeEmblem badgeId={id} height={56} />}
-              title={`New badge: ${name}`}
-              subtitle={rule}
-            />
-          </Card>
-        ))}
+      {newBadges.map(({ id, name, rule }) => (
+        <Card key={id} variant="list">
+          <ListRow
+            leading={<BadgeEmblem badgeId={id} height={56} />}
+            title={`New badge: ${name}`}
+            subtitle={rule}
+          />
+        </Card>
+      ))}
       <SectionHeader title="What you practiced" />
       {attempts.map((attempt) => (
         <AttemptReview key={attempt.id} attempt={attempt} />
@@ -107,6 +109,6 @@ export function SessionSummary({ date }: { date: DateKey }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: "row", gap: spacing.sm },
-  statistic: { flex: 1, alignItems: "center" },
+  statistics: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  statistic: { flexGrow: 1, minWidth: 72, alignItems: "center" },
 });

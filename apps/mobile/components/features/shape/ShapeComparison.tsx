@@ -139,7 +139,7 @@ export function ShapeComparison({
         </Drawing>
       </Animated.View>
       <View aria-hidden style={styles.legend}>
-        <Tag label="- - Ideal" tone="success" />
+        <Tag label="Ideal" tone="success" icon="ellipsis-horizontal" />
       </View>
     </TaskCanvas>
   );

@@ -12,7 +12,7 @@ export interface AreaPresentation {
 export const AREA_PRESENTATIONS: Record<TaskType, AreaPresentation> = {
   shape: {
     name: "Shapes",
-    description: "Set sides, length, apex and corners",
+    description: "Sides, length, apex and corners",
     icon: "shapes-outline",
     tone: "accent",
   },
@@ -24,7 +24,7 @@ export const AREA_PRESENTATIONS: Record<TaskType, AreaPresentation> = {
   },
   color: {
     name: "Color",
-    description: "Judge warmth, contrast and harmony",
+    description: "Warmth, contrast and harmony",
     icon: "color-palette-outline",
     tone: "secondaryAccent",
   },
