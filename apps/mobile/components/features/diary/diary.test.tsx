@@ -1,0 +1,325 @@
+import { designs } from "@halfmoon/content";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
+import { AppState } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
+import { getPhotoUri } from "@/services/photos/photoFiles";
+import { createEntry, listStoredPhotos, pickPhoto, readDraft, readEntries } from "@/test/diary";
+import {
+  createOnboardedServices,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  reportLayout,
+} from "@/test/renderApp";
+import { decodeTestImage, encodeTestImage } from "@/test/services/photos";
+import { findNonWorkletCaptures } from "@/test/worklets";
+
+const [DESIGN, OTHER_DESIGN] = designs;
+const SIZE = { width: 400, height: 400 };
+
+let services = null;
+
+beforeEach(async () => {
+  services = await createOnboardedServices();
+});
+
+async function typeNote(note) {
+  await fireEvent.changeText(screen.getByLabelText("Note"), note);
+  await flushUpdates();
+}
+
+async function addBothPhotos() {
+  await pressControl("Before photo from camera");
+  await pressControl("After photo from gallery");
+}
+
+async function openEntry(text = {}) {
+  const entry = await createEntry(services, text);
+  await renderApp(services, `/diary/${entry.id}`);
+  return entry;
+}
+
+async function pressShare() {
+  await fireEvent.press(screen.getByRole("button", { name: "Share" }));
+  await reportLayout("share-card", SIZE);
+  await flushUpdates();
+}
+
+describe("the editor", () => {
+  test("acceptance check 8: Save needs an after photo, then the entry tops the list", async () => {
+    await createEntry(services, { note: "Older entry" });
+    await renderApp(services, "/diary");
+    await pressControl("New entry");
+    await pressControl("Before photo from camera");
+    await typeNote("Newer entry");
+    await pressControl("Save");
+    expect(screen.getByText("Add an after photo")).toBeOnTheScreen();
+    expect(await readEntries(services)).toHaveLength(1);
+
+    await pressControl("After photo from gallery");
+    await pressControl("Save");
+    const [firstCard] = screen.getAllByRole("button", { name: /before and after$/ });
+    expect(within(firstCard).getByText("Newer entry")).toBeOnTheScreen();
+  });
+
+  test("asks for the before photo first", async () => {
+    await renderApp(services, "/diary/edit");
+    await pressControl("Save");
+    expect(screen.getByText("Add a before photo")).toBeOnTheScreen();
+  });
+
+  test("stores one entry for a double tap on Save, and announces its badge", async () => {
+    await renderApp(services, "/diary/edit");
+    await addBothPhotos();
+    const saveButton = screen.getByRole("button", { name: "Save" });
+    await fireEvent.press(saveButton);
+    await fireEvent.press(saveButton);
+    await flushUpdates();
+
+    expect(await readEntries(services)).toHaveLength(1);
+    expect(screen.getByText("New badge: First photo")).toBeOnTheScreen();
+  });
+
+  test("keeps a note beyond 500 characters on screen but does not save it", async () => {
+    await renderApp(services, "/diary/edit");
+    await addBothPhotos();
+    await typeNote("💅🏽".repeat(502));
+    await pressControl("Save");
+
+    expect(screen.getByText("502/500")).toBeOnTheScreen();
+    expect(screen.getByText("Shorten your note by 2 characters")).toBeOnTheScreen();
+    expect(await readEntries(services)).toEqual([]);
+  });
+
+  test("a refused camera links to the settings and leaves the gallery available", async () => {
+    services.switches.set("denyCamera", true);
+    await renderApp(services, "/diary/edit");
+    await pressControl("Before photo from camera");
+    await pressControl("Open settings");
+    expect(services.openSystemSettings).toHaveBeenCalled();
+
+    await pressControl("Before photo from gallery");
+    expect(screen.getByRole("img", { name: "Before photo" })).toBeOnTheScreen();
+  });
+
+  test("a save that failed on a full disk succeeds on retry with the typed note", async () => {
+    await renderApp(services, "/diary/edit");
+    await addBothPhotos();
+    services.switches.set("diskFull", true);
+    await typeNote("Typed on a full disk");
+    await pressControl("Save");
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+
+    services.switches.set("diskFull", false);
+    await pressControl("Try again");
+    expect(screen).toHavePathname("/diary");
+    expect(screen.getByText("Typed on a full disk")).toBeOnTheScreen();
+  });
+
+  test("asks before leaving a note that could not be stored", async () => {
+    await renderApp(services, "/diary/edit");
+    services.switches.set("failWrites", true);
+    await typeNote("Only on screen");
+    await pressControl("Back");
+    expect(screen).toHavePathname("/diary/edit");
+
+    await pressControl("Leave anyway");
+    expect(screen).toHavePathname("/");
+  });
+
+  test("links the design chosen by picture", async () => {
+    await renderApp(services, "/diary/edit");
+    await addBothPhotos();
+    await pressControl(/^Link a design/);
+    await pressControl(OTHER_DESIGN.name, "radio");
+    await pressControl("Save");
+    expect(await readEntries(services)).toMatchObject([{ designId: OTHER_DESIGN.id }]);
+  });
+});
+
+describe("a draft", () => {
+  test("survives a restart", async () => {
+    const app = await renderApp(services, `/diary/edit?designId=${DESIGN.id}`);
+    await pressControl("Before photo from camera");
+    await typeNote("Base coat is on");
+    await app.unmount();
+
+    await renderApp(services, "/diary");
+    await pressControl("Continue draft");
+    expect(screen.getByRole("img", { name: "Before photo" })).toBeOnTheScreen();
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Base coat is on");
+    expect(screen.getByText(DESIGN.name)).toBeOnTheScreen();
+  });
+
+  test("is kept when Log practice names another design", async () => {
+    await pickPhoto(services, "before", undefined, { designId: DESIGN.id });
+    const draft = await readDraft(services);
+    await renderApp(services, `/diary/edit?designId=${OTHER_DESIGN.id}`);
+    expect(await readDraft(services)).toEqual(draft);
+
+    await pressControl(`Switch to ${OTHER_DESIGN.name}`);
+    expect(await readDraft(services)).toEqual({ ...draft, designId: OTHER_DESIGN.id });
+  });
+
+  async function killAppWhileCameraIsOpen() {
+    await pickPhoto(services, "before");
+    services.photoPicker.pickPhoto = () => new Promise(() => {});
+    const app = await renderApp(services, "/diary/edit");
+    await pressControl("After photo from camera");
+    await app.unmount();
+  }
+
+  test("receives the photo that was taken while Android had killed the app", async () => {
+    await killAppWhileCameraIsOpen();
+    const pendingUri = services.files.getUri("cache", "pending.jpg");
+    await services.files.write(pendingUri, encodeTestImage({ longEdge: 4032 }));
+    services.photoPicker.takePendingPhoto = async () => pendingUri;
+
+    await renderApp(services);
+    expect(screen).toHavePathname("/diary/edit");
+    expect(screen.getByRole("img", { name: "After photo" })).toBeOnTheScreen();
+  });
+
+  test("stays as it was when the killed pick has no result", async () => {
+    await killAppWhileCameraIsOpen();
+    await renderApp(services);
+    expect(screen).toHavePathname("/");
+    expect(await readDraft(services)).toMatchObject({
+      beforeUri: expect.any(String),
+      pendingSlot: null,
+    });
+  });
+
+  test("reopens with a message when the killed pick failed", async () => {
+    await killAppWhileCameraIsOpen();
+    services.photoPicker.takePendingPhoto = () => Promise.reject(new Error("ERR_FAILED"));
+    await renderApp(services);
+    expect(screen.getByText(/We couldn’t get a photo/)).toBeOnTheScreen();
+    expect(screen.getByRole("img", { name: "Before photo" })).toBeOnTheScreen();
+  });
+});
+
+describe("the list", () => {
+  test("shows photos after the cache is emptied and the document root changes", async () => {
+    await createEntry(services);
+    await (await renderApp(services, "/diary")).unmount();
+    await services.files.delete(services.files.getUri("cache"));
+    services.moveFileRoots();
+
+    await renderApp(services, "/diary");
+    const thumbnailUri = expect.stringContaining("container-2/cache/thumbnails/");
+    const uris = screen.getAllByTestId("loaded-image").map(({ props }) => props.uri);
+    expect(uris).toEqual([thumbnailUri, thumbnailUri]);
+  });
+
+  test("shows the full photos when there is no space for thumbnails", async () => {
+    await createEntry(services);
+    services.switches.set("diskFull", true);
+    await renderApp(services, "/diary");
+    expect(screen.getAllByTestId("loaded-image")).toHaveLength(2);
+  });
+
+  test("an entry with a missing file shows a placeholder and can be deleted", async () => {
+    const { beforeUri } = await createEntry(services);
+    await services.files.delete(getPhotoUri(services.files, beforeUri));
+    await renderApp(services, "/diary");
+    expect(screen.getByText("Photo missing")).toBeOnTheScreen();
+
+    await pressControl(/before and after$/);
+    await pressControl("Edit");
+    await pressControl("Delete entry");
+    await pressControl("Delete");
+    expect(screen.getByText("Start your portfolio")).toBeOnTheScreen();
+    expect(await listStoredPhotos(services)).toEqual([]);
+  });
+
+  test("orphan files are swept on leaving the app, not at launch", async () => {
+    await createEntry(services);
+    services.database.sqlite.exec("DELETE FROM diary_entries");
+    await renderApp(services, "/diary");
+    expect(await listStoredPhotos(services)).toHaveLength(2);
+
+    await act(async () => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener("background");
+    });
+    await flushUpdates();
+    expect(await listStoredPhotos(services)).toEqual([]);
+  });
+});
+
+describe("an entry", () => {
+  test("acceptance check 9: Share opens the share sheet with one combined image", async () => {
+    await openEntry();
+    await pressShare();
+    expect(services.sharedFiles).toMatchObject([{ mimeType: "image/jpeg" }]);
+    expect(decodeTestImage(services.sharedFiles[0].bytes)).toMatchObject({
+      width: 1200,
+      height: 1000,
+    });
+  });
+
+  test("the shared picture has the labels, the design and the mark, but not the note", async () => {
+    await openEntry({ note: "Private", designId: DESIGN.id });
+    await pressControl("Share");
+    expect(screen.getByTestId("share-card")).toHaveTextContent(`BeforeAfter${DESIGN.name}Halfmoon`);
+  });
+
+  test("sharing times out, without a capture, if one photo never loads", async () => {
+    const { afterUri } = await openEntry();
+    const { read } = services.files;
+    services.files.read = (uri) => (uri.endsWith(afterUri) ? new Promise(() => {}) : read(uri));
+    await pressShare();
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(services.sharedFiles).toEqual([]);
+    expect(screen.getByText(/We couldn’t share/)).toBeOnTheScreen();
+  });
+
+  test("is not shared with a missing photo", async () => {
+    const { afterUri } = await openEntry();
+    await services.files.delete(getPhotoUri(services.files, afterUri));
+    await pressControl("Share");
+    expect(screen.getByText(/A photo is missing/)).toBeOnTheScreen();
+  });
+
+  test("shows unlinked when its design is gone", async () => {
+    await openEntry({ designId: "removed-design" });
+    expect(screen.getByRole("heading", { name: "Nail practice" })).toBeOnTheScreen();
+    expect(screen.queryByText("See the steps")).toBeNull();
+  });
+
+  test("an unknown id shows the way home", async () => {
+    await renderApp(services, "/diary/edit?entryId=unknown");
+    expect(screen.getByRole("button", { name: "Go to Home" })).toBeOnTheScreen();
+  });
+
+  test("a drag moves the divider up to the edge", async () => {
+    await openEntry();
+    await reportLayout("comparison", SIZE);
+    await act(() =>
+      fireGestureHandler(getByGestureTestId("comparison-pan"), [
+        { x: 200 },
+        { x: 100 },
+        { x: -50 },
+      ]),
+    );
+    await flushUpdates();
+    expect(getAnimatedStyle(screen.getByTestId("comparison-clip"))).toMatchObject({
+      transform: [{ translateX: -400 }],
+    });
+  });
+
+  test("the drag calls only worklets", async () => {
+    await openEntry();
+    const { onUpdate } = getByGestureTestId("comparison-pan").config;
+    expect(findNonWorkletCaptures(onUpdate)).toEqual([]);
+  });
+
+  test("a screen reader adjusts the divider", async () => {
+    await openEntry();
+    const slider = screen.getByRole("slider");
+    await fireEvent(slider, "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    expect(slider).toHaveAccessibilityValue({ text: "75% before, 25% after" });
+  });
+});
