@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { pressButton } from "./preview";
 
-export const ENTRY_CARD_NAME = /before and after$/;
+export const ENTRY_CARD_NAME = /before, after$/;
 
 export async function addPhoto(page: Page, slot: "Before" | "After") {
   await pressButton(page, `${slot} photo from camera`);

@@ -40,5 +40,5 @@ export function DesignDiaryEntries({ designId }: { designId: string }): ReactNod
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  card: { width: 232 },
+  card: { width: 264 },
 });

@@ -44,7 +44,7 @@ export function DiaryScreen(): ReactNode {
               <EmptyState
                 picture={<EmptyDiaryPicture />}
                 title="Start your portfolio"
-                message="Take one photo before you practice and one after, and watch your work get neater week by week."
+                message="Take a photo before you practice and another after, and see how far you’ve come."
               />
             </ScrollView>
           ) : (

@@ -1,6 +1,6 @@
 import { type DiaryEntry, PHOTO_SLOTS } from "@halfmoon/engine";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { TouchableCard } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -23,23 +23,20 @@ export const EntryCard = memo(function EntryCard({
   style,
 }: EntryCardProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const [missingFileNames, setMissingFileNames] = useState<string[]>([]);
+  const isFull = variant === "full";
   const title = getEntryTitle(entry);
   const date = formatEntryDate(entry);
-  const isFull = variant === "full";
+  const note = isFull ? entry.note : "";
+  const photoLabels = PHOTO_SLOTS.map((slot) =>
+    missingFileNames.includes(entry[`${slot}Uri`]) ? `photo missing: ${slot}` : slot,
+  );
   return (
     <TouchableCard
-      label={`${title}, ${date}, before and after`}
+      label={[title, date, note, ...photoLabels].filter(Boolean).join(", ")}
       onPress={() => router.push(`/diary/${entry.id}`)}
       style={[styles.card, style]}
     >
-      <View style={styles.photos}>
-        {PHOTO_SLOTS.map((slot) => (
-          <View key={slot} style={styles.photo}>
-            <Thumbnail fileName={entry[`${slot}Uri`]} />
-            {isFull && <SlotLabel slot={slot} />}
-          </View>
-        ))}
-      </View>
       <View style={styles.caption}>
         <View style={styles.titleRow}>
           {isFull && <Text variant="bodyStrong">{title}</Text>}
@@ -47,18 +44,30 @@ export const EntryCard = memo(function EntryCard({
             {date}
           </Text>
         </View>
-        {isFull && entry.note !== "" && (
+        {note !== "" && (
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {entry.note}
+            {note}
           </Text>
         )}
+      </View>
+      <View style={styles.photos}>
+        {PHOTO_SLOTS.map((slot) => (
+          <View key={slot} style={styles.photo}>
+            <Thumbnail
+              fileName={entry[`${slot}Uri`]}
+              onMissing={() => setMissingFileNames((names) => [...names, entry[`${slot}Uri`]])}
+            />
+            <SlotLabel slot={slot} />
+          </View>
+        ))}
       </View>
     </TouchableCard>
   );
 });
 
 const themedStyles = createThemedStyles((colors) => ({
-  card: { gap: 0, padding: 0, overflow: "hidden" },
+  // The caption is read first and drawn last.
+  card: { flexDirection: "column-reverse", gap: 0, padding: 0, overflow: "hidden" },
   photos: { flexDirection: "row", gap: 2 },
   photo: { flex: 1, aspectRatio: 1, backgroundColor: colors.surfaceMuted },
   caption: { padding: spacing.md },

@@ -39,12 +39,14 @@ export function Photo({ fileName, onLoad, onMissing }: PhotoProps): ReactNode {
 }
 
 /** Like `Photo`, from a small copy. Shows the full photo if that copy cannot be built or read. */
-export function Thumbnail({ fileName }: { fileName: string }): ReactNode {
+export function Thumbnail({ fileName, onMissing }: Omit<PhotoProps, "onLoad">): ReactNode {
   const { FileImage } = useServices();
   const { data: uri, isError } = useThumbnailUri(fileName);
   const [unreadableUri, setUnreadableUri] = useState<string>();
 
-  if (isError || (uri && uri === unreadableUri)) return <Photo fileName={fileName} />;
+  if (isError || (uri && uri === unreadableUri)) {
+    return <Photo fileName={fileName} onMissing={onMissing} />;
+  }
   return uri ? <FileImage uri={uri} onError={() => setUnreadableUri(uri)} /> : null;
 }
 
