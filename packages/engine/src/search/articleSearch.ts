@@ -1,0 +1,41 @@
+import { type Article, searchVocabulary } from "@halfmoon/content";
+import MiniSearch from "minisearch";
+import { stemmer } from "stemmer";
+import { splitWords } from "./tokenize.ts";
+
+const MAX_RESULT_COUNT = 5;
+const MIN_PREFIX_LENGTH = 3;
+const MIN_FUZZY_LENGTH = 6;
+
+/** Words in many titles or queries that say nothing about the subject. */
+const GENERIC_WORDS =
+  "nail nails gel how what when which why for from in on at by with without not no get use make makes stay stays stop need say work";
+
+export interface ArticleIndex {
+  articles: readonly Article[];
+  titles: MiniSearch<Article>;
+}
+
+export function buildArticleIndex(articles: readonly Article[]): ArticleIndex {
+  const ignoredWords = new Set([...searchVocabulary.stopWords, ...GENERIC_WORDS.split(" "), ",", "."]);
+  const titles = new MiniSearch<Article>({
+    fields: ["title"],
+    tokenize: splitWords,
+    // The whole word serves prefix matches, and the stem serves inflections.
+    processTerm: (word) => (ignoredWords.has(word) ? null : [...new Set([word, stemmer(word)])]),
+    searchOptions: {
+      prefix: (term, index, terms) => index === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,
+      fuzzy: (term) => term.length >= MIN_FUZZY_LENGTH && 1,
+    },
+  });
+  titles.addAll(articles);
+  return { articles, titles };
+}
+
+/** Returns up to five articles whose title shares a word with `query`, best first. */
+export function searchArticles({ articles, titles }: ArticleIndex, query: string): Article[] {
+  return titles
+    .search(query)
+    .slice(0, MAX_RESULT_COUNT)
+    .flatMap((result) => articles.filter(({ id }) => id === result.id));
+}

@@ -1,0 +1,7 @@
+export type Multimap<Key, Value> = Map<Key, Value[]>;
+
+export function appendValue<Key, Value>(map: Multimap<Key, Value>, key: Key, value: Value): void {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}

@@ -1,0 +1,110 @@
+import { distance } from "fastest-levenshtein";
+import { getStem, isSearchWord, type Lexicon } from "./lexicon.ts";
+
+const MIN_PREFIX_LENGTH = 3;
+const MIN_SWAP_LENGTH = 4;
+const MIN_ONE_TYPO_LENGTH = 5;
+const MIN_INITIAL_TYPO_LENGTH = 6;
+const MIN_TWO_TYPO_LENGTH = 8;
+const MIN_JOINED_WORD_LENGTH = 3;
+const MAX_CORRECTABLE_LENGTH = 24;
+const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
+
+function getCandidates(lexicon: Lexicon, word: string): string[] {
+  return lexicon.wordsByInitial.get(word.charAt(0)) ?? [];
+}
+
+/** Repairs stretched letters ("itchyyy") and a mistyped "-ing" ("liftng"). */
+function findRepairedWord(lexicon: Lexicon, word: string): string | undefined {
+  return [
+    word.replace(/(.)\1{2,}/g, "$1$1"),
+    word.replace(/(.)\1+$|(.)\2{2,}/g, "$1$2"),
+    word.replace(/(.{3})(ng|in|ig|ign|nig|img|ibg|inf|inh|ung|ong|iing)$/, "$1ing"),
+  ].find((repaired) => repaired !== word && isSearchWord(lexicon, repaired));
+}
+
+function findShortestCompletion(lexicon: Lexicon, prefix: string): string | undefined {
+  if (prefix.length < MIN_PREFIX_LENGTH) return undefined;
+  return getCandidates(lexicon, prefix)
+    .filter((candidate) => candidate.startsWith(prefix))
+    .sort((first, second) => first.length - second.length)[0];
+}
+
+/** Levenshtein distance counts two swapped letters as two edits, so swaps are tried directly. */
+function findSwappedWord(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MIN_SWAP_LENGTH) return undefined;
+  for (let index = 0; index < word.length - 1; index++) {
+    const swapped =
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
+    if (isSearchWord(lexicon, swapped)) return swapped;
+  }
+  return undefined;
+}
+
+function isWithinDistance(first: string, second: string, maxDistance: number): boolean {
+  return (
+    Math.abs(first.length - second.length) <= maxDistance && distance(first, second) <= maxDistance
+  );
+}
+
+/** Compares whole words first, then stems, which covers inflections that no keyword spells out. */
+function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MIN_ONE_TYPO_LENGTH) return undefined;
+  const candidates = getCandidates(lexicon, word);
+  const nearWords = candidates.filter((candidate) => isWithinDistance(word, candidate, 1));
+  // A dropped letter is the most common typo, so the longest candidate wins.
+  if (nearWords.length > 0) return nearWords.sort((first, second) => second.length - first.length)[0];
+
+  const stem = getStem(lexicon, word);
+  if (stem === word || stem.length < MIN_SWAP_LENGTH) return undefined;
+  return candidates.find((candidate) => isWithinDistance(stem, getStem(lexicon, candidate), 1));
+}
+
+function findInitialTypoWord(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MIN_INITIAL_TYPO_LENGTH) return undefined;
+  const tail = word.slice(1);
+  return ALPHABET.flatMap((letter) => [letter + tail, letter + word]).find((candidate) =>
+    lexicon.stemsByWord.has(candidate),
+  );
+}
+
+function findTwoTypoWord(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MIN_TWO_TYPO_LENGTH) return undefined;
+  return getCandidates(lexicon, word).find(
+    (candidate) =>
+      candidate.length >= MIN_TWO_TYPO_LENGTH - 1 && isWithinDistance(word, candidate, 2),
+  );
+}
+
+/** Splits words typed without a space, such as "topcoat" or "wontcure". */
+function splitJoinedWords(lexicon: Lexicon, word: string): string[] | undefined {
+  const { stemsByWord, replacements, stopWords } = lexicon;
+  for (let index = word.length - MIN_JOINED_WORD_LENGTH; index >= 2; index--) {
+    const head = word.slice(0, index);
+    const isHeadKnown = stemsByWord.has(head) || replacements.has(head) || stopWords.has(head);
+    if (isHeadKnown && isSearchWord(lexicon, word.slice(index))) return [head, word.slice(index)];
+  }
+  return undefined;
+}
+
+/**
+ * Returns the known words that `word` most likely stands for, or `word` itself.
+ * `isUnfinished` also allows a completion, for the word that is being typed.
+ */
+export function correctSpelling(lexicon: Lexicon, word: string, isUnfinished: boolean): string[] {
+  const isCorrectable = word.length <= MAX_CORRECTABLE_LENGTH && !lexicon.ordinaryWords.has(word);
+  if (!isCorrectable || isSearchWord(lexicon, word)) return [word];
+
+  const likelyWord =
+    (isUnfinished ? findShortestCompletion(lexicon, word) : undefined) ??
+    findRepairedWord(lexicon, word) ??
+    findSwappedWord(lexicon, word) ??
+    findOneTypoWord(lexicon, word);
+  if (likelyWord !== undefined) return [likelyWord];
+
+  return (
+    splitJoinedWords(lexicon, word) ?? [
+      findInitialTypoWord(lexicon, word) ?? findTwoTypoWord(lexicon, word) ?? word,
+    ]
+  );
+}
