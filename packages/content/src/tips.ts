@@ -1,10 +1,10 @@
 import articlesData from "../data/articles.json" with { type: "json" };
 import searchVocabularyData from "../data/searchVocabulary.json" with { type: "json" };
 import symptomsData from "../data/symptoms.json" with { type: "json" };
-import type { Article, ArticleCategory } from "./schemas/article.ts";
+import type { Article, ArticleCategory, ArticlePicture } from "./schemas/article.ts";
 import type { SearchVocabulary, Symptom, Urgency } from "./schemas/symptom.ts";
 
-export type { Article, ArticleCategory, Symptom, Urgency };
+export type { Article, ArticleCategory, ArticlePicture, Symptom, Urgency };
 
 /** In reading order within each category. */
 export const articles = articlesData as Article[];

@@ -17,14 +17,20 @@ export interface ArticleIndex {
 }
 
 export function buildArticleIndex(articles: readonly Article[]): ArticleIndex {
-  const ignoredWords = new Set([...searchVocabulary.stopWords, ...GENERIC_WORDS.split(" "), ",", "."]);
+  const ignoredWords = new Set([
+    ...searchVocabulary.stopWords,
+    ...GENERIC_WORDS.split(" "),
+    ",",
+    ".",
+  ]);
   const titles = new MiniSearch<Article>({
     fields: ["title"],
     tokenize: splitWords,
     // The whole word serves prefix matches, and the stem serves inflections.
     processTerm: (word) => (ignoredWords.has(word) ? null : [...new Set([word, stemmer(word)])]),
     searchOptions: {
-      prefix: (term, index, terms) => index === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,
+      prefix: (term, index, terms) =>
+        index === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,
       fuzzy: (term) => term.length >= MIN_FUZZY_LENGTH && 1,
     },
   });

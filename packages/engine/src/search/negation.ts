@@ -3,8 +3,19 @@ import type { Token } from "./tokenize.ts";
 /** "not" also stands for "no", "never", "doesn’t" and the like, through the spelling variants. */
 const NEGATION_STEMS = new Set(["not", "without"]);
 /** A negation reaches past these, as in "doesn’t feel sore" or "no sign of pus". */
-const TRANSPARENT_STEMS = new Set(["feel", "look", "sign", "notic", "caus", "much", "other"]);
-const SCOPE_BREAKS = new Set([".", "but", "just", "only", "and", "though", "although", "however", "except", "so"]);
+const TRANSPARENT_STEMS = new Set(["feel", "look", "even", "sign", "notic", "caus", "much", "other"]);
+const SCOPE_BREAKS = new Set([
+  ".",
+  "but",
+  "just",
+  "only",
+  "and",
+  "though",
+  "although",
+  "however",
+  "except",
+  "so",
+]);
 const MAX_LIST_LENGTH = 6;
 
 function hasScopeBreak(token: Token): boolean {

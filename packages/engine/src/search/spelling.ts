@@ -53,7 +53,8 @@ function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
   const candidates = getCandidates(lexicon, word);
   const nearWords = candidates.filter((candidate) => isWithinDistance(word, candidate, 1));
   // A dropped letter is the most common typo, so the longest candidate wins.
-  if (nearWords.length > 0) return nearWords.sort((first, second) => second.length - first.length)[0];
+  if (nearWords.length > 0)
+    return nearWords.sort((first, second) => second.length - first.length)[0];
 
   const stem = getStem(lexicon, word);
   if (stem === word || stem.length < MIN_SWAP_LENGTH) return undefined;

@@ -10,7 +10,7 @@ import { tokenizeQuery } from "./tokenize.ts";
 const MAX_RESULT_COUNT = 3;
 
 /** A result matched only by weak keywords needs this fraction of the best score. */
-const MIN_WEAK_SCORE_FRACTION = 0.2;
+const MIN_WEAK_SCORE_FRACTION = 0.15;
 
 function hasHealthSign({ symptom, isDescribed }: ScoredSymptom): boolean {
   return symptom.isHealthRisk && isDescribed;
@@ -33,7 +33,10 @@ function selectPlausible(candidates: ScoredSymptom[], isOnTopic: boolean): Score
 }
 
 /** "Cracked phone screen" matches nothing, but a health sign counts whatever else is mentioned. */
-function selectDespiteOtherSubject(candidates: ScoredSymptom[], mentionsNails: boolean): ScoredSymptom[] {
+function selectDespiteOtherSubject(
+  candidates: ScoredSymptom[],
+  mentionsNails: boolean,
+): ScoredSymptom[] {
   return candidates.filter(
     ({ symptom, isDescribed }) => isDescribed && (mentionsNails || symptom.isHealthRisk),
   );
@@ -53,7 +56,11 @@ export function searchSymptoms(index: SymptomIndex, query: string): Symptom[] {
     .filter(({ score }) => score > 0);
 
   const mentionsNails = spansByTerm.has("#nailSubject");
-  const results = spansByTerm.has("#otherSubject")
+  // A guessed spelling must not hide results, as "texas" read as "teas" would.
+  const mentionsOtherSubject = spansByTerm
+    .get("#otherSubject")
+    ?.some(({ start }) => !tokens[start]?.isCorrected);
+  const results = mentionsOtherSubject
     ? selectDespiteOtherSubject(candidates, mentionsNails)
     : selectPlausible(candidates, mentionsNails || tokens.length === 1);
   return sortByKeys(results, (result) => [

@@ -10,6 +10,8 @@ export interface Token {
   /** The stop words and punctuation between the previous token and this one. */
   separators: string[];
   startsClause: boolean;
+  /** The query does not contain this word as typed. */
+  isCorrected: boolean;
 }
 
 /** Returns lowercase words without accents or apostrophes, with "," and "." for punctuation. */
@@ -38,8 +40,12 @@ export function tokenizeQuery(lexicon: Lexicon, query: string): Token[] {
       separators.push(word);
       continue;
     }
-    const startsClause = separators.some((separator) => CLAUSE_BREAKS.has(separator));
-    tokens.push({ stem: getStem(lexicon, word), separators, startsClause });
+    tokens.push({
+      stem: getStem(lexicon, word),
+      separators,
+      startsClause: separators.some((separator) => CLAUSE_BREAKS.has(separator)),
+      isCorrected: !typedWords.includes(word),
+    });
     separators = [];
   }
   return tokens;

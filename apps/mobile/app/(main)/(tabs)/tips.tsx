@@ -1,0 +1,1 @@
+export { TipsScreen as default } from "@/components/features/tips/TipsScreen";

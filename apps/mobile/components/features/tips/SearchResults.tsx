@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { Card } from "@/components/ui/Card";
+import { formatCount } from "@/components/ui/formatCount";
+import { Notice } from "@/components/ui/Notice";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { ArticleRow } from "./ArticleRow";
+import { CategoryGrid } from "./CategoryGrid";
+import { MedicalDisclaimer } from "./MedicalDisclaimer";
+import { ExpandableSymptomCard, SymptomCard } from "./SymptomCard";
+import { searchTips, type TipResults } from "./searchTips";
+import { URGENCY_PRESENTATIONS } from "./urgencies";
+
+const NO_MATCH_TITLE = "No match — try other words";
+
+function describeResults({ symptoms: [bestSymptom], articles }: TipResults): string {
+  if (bestSymptom?.help) {
+    const { urgency, advice } = bestSymptom.help;
+    return `${bestSymptom.title}. ${URGENCY_PRESENTATIONS[urgency].label}. ${advice}`;
+  }
+  if (bestSymptom) return `Best match: ${bestSymptom.title}`;
+  return articles.length > 0 ? formatCount(articles.length, "article") : NO_MATCH_TITLE;
+}
+
+export function SearchResults({ query }: { query: string }): ReactNode {
+  const results = searchTips(query);
+  const { symptoms, articles } = results;
+  const [bestSymptom, ...otherSymptoms] = symptoms;
+  useAnnouncement(describeResults(results));
+
+  if (!bestSymptom && articles.length === 0) {
+    return (
+      <>
+        <Notice
+          tone="accent"
+          icon="search-outline"
+          title={NO_MATCH_TITLE}
+          message="Say what you see or feel, and where. For pain or a skin change, ask a doctor."
+        />
+        <CategoryGrid />
+      </>
+    );
+  }
+  return (
+    <>
+      {bestSymptom && <SymptomCard symptom={bestSymptom} />}
+      {otherSymptoms.length > 0 && <SectionHeader title="It could also be" />}
+      {otherSymptoms.map((symptom) => (
+        <ExpandableSymptomCard key={symptom.id} symptom={symptom} />
+      ))}
+      {symptoms.some(({ isHealthRisk }) => isHealthRisk) && <MedicalDisclaimer />}
+      {articles.length > 0 && (
+        <>
+          <SectionHeader title="Articles" />
+          <Card variant="list">
+            {articles.map((article) => (
+              <ArticleRow key={article.id} article={article} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
