@@ -8,7 +8,9 @@ test("a typed health problem leads to a safety article with its disclaimer", asy
   await expect(page.getByText("See a dermatologist", { exact: true })).toBeVisible();
   await page.getByRole("link", { name: "Read: Gel allergy: signs and prevention" }).click();
 
-  await expect(page.getByRole("heading", { name: "Gel allergy: signs and prevention" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Gel allergy: signs and prevention" }),
+  ).toBeVisible();
   await expect(page.getByText(/not medical advice/).filter({ visible: true })).toBeInViewport();
 });
 

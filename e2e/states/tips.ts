@@ -17,7 +17,11 @@ export const tipsStates: ScreenState[] = [
   createSearchState("tips-health", "lifting, and the skin itches", "See a dermatologist"),
   createSearchState("tips-emergency", "acetone in my eye", "Get help now"),
   createSearchState("tips-no-match", "zzz", "No match — try other words"),
-  createSearchState("tips-long-query", "my top coat has bubbles again and ".repeat(8), "Likely causes"),
+  createSearchState(
+    "tips-long-query",
+    "my top coat has bubbles again and ".repeat(8),
+    "Likely causes",
+  ),
   { name: "tips-category", path: "/category/curingAndLifting" },
   { name: "article-safety", path: "/article/gel-allergy" },
   { name: "article-comparison", path: "/article/why-gel-lifts" },

@@ -2,7 +2,13 @@ import { findDesign } from "./designs.ts";
 import { articleSchema } from "./schemas/article.ts";
 import { searchVocabularySchema, symptomSchema } from "./schemas/symptom.ts";
 import { allTasks, findTask } from "./tasks.ts";
-import { articles, findArticle, getArticlesInCategory, searchVocabulary, symptoms } from "./tips.ts";
+import {
+  articles,
+  findArticle,
+  getArticlesInCategory,
+  searchVocabulary,
+  symptoms,
+} from "./tips.ts";
 
 function listIds(items) {
   return items.map(({ id }) => id);
@@ -61,7 +67,9 @@ describe("symptoms", () => {
   });
 
   test("link to existing articles", () => {
-    expect(listIds(symptoms.filter(({ articleIds }) => !articleIds.every(findArticle)))).toEqual([]);
+    expect(listIds(symptoms.filter(({ articleIds }) => !articleIds.every(findArticle)))).toEqual(
+      [],
+    );
   });
 
   test("have help exactly when they are a health risk", () => {

@@ -3,7 +3,16 @@ import type { Token } from "./tokenize.ts";
 /** "not" also stands for "no", "never", "doesn’t" and the like, through the spelling variants. */
 const NEGATION_STEMS = new Set(["not", "without"]);
 /** A negation reaches past these, as in "doesn’t feel sore" or "no sign of pus". */
-const TRANSPARENT_STEMS = new Set(["feel", "look", "even", "sign", "notic", "caus", "much", "other"]);
+const TRANSPARENT_STEMS = new Set([
+  "feel",
+  "look",
+  "even",
+  "sign",
+  "notic",
+  "caus",
+  "much",
+  "other",
+]);
 const SCOPE_BREAKS = new Set([
   ".",
   "but",

@@ -55,11 +55,15 @@ describe("health priority", () => {
   });
 
   test("ranks an emergency above a better-matching health symptom", () => {
-    expect(searchIds("itchy fingers, rash, blisters, and I feel faint")[0]).toBe("severeAllergicReaction");
+    expect(searchIds("itchy fingers, rash, blisters, and I feel faint")[0]).toBe(
+      "severeAllergicReaction",
+    );
   });
 
   test("offers both readings of an unclear query", () => {
-    expect(searchIds("nail lifting")).toEqual(expect.arrayContaining(["liftingAtCuticle", "onycholysis"]));
+    expect(searchIds("nail lifting")).toEqual(
+      expect.arrayContaining(["liftingAtCuticle", "onycholysis"]),
+    );
   });
 
   test("keeps a sign in a query that mentions another subject", () => {
@@ -143,7 +147,9 @@ describe("properties", () => {
   test("case and extra spaces do not change the results", () => {
     fc.assert(
       fc.property(labelledQuery, (query) => {
-        expect(searchIds(`  ${query.toUpperCase().replaceAll(" ", "  ")}`)).toEqual(searchIds(query));
+        expect(searchIds(`  ${query.toUpperCase().replaceAll(" ", "  ")}`)).toEqual(
+          searchIds(query),
+        );
       }),
       PROPERTY_OPTIONS,
     );
