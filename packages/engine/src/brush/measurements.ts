@@ -11,8 +11,8 @@ import {
 import { calculateRowPosition } from "./pairing.ts";
 import { calculateCentroid } from "./polyline.ts";
 import {
+  calculateInterquartileMean,
   calculateMean,
-  calculateMedian,
   calculateRootMeanSquare,
   fitFactor,
   subtractMean,
@@ -78,7 +78,7 @@ function calculateTrendResidual(samples: readonly Projection[], direction: Point
   );
 }
 
-/** The median over short, overlapping windows ignores corners, where any offset changes abruptly. */
+/** Measures short, overlapping windows. Dropping the outliers ignores the jump at a corner. */
 function measureLineWobble({ segments, pathSamples }: Comparison): number {
   const residuals: number[] = [];
   for (let index = 0; index < segments.length; index += WOBBLE_WINDOW_RADIUS) {
@@ -90,7 +90,7 @@ function measureLineWobble({ segments, pathSamples }: Comparison): number {
       pathSamples[pathIndex]?.filter(({ segment }) => windowSegments.has(segment)) ?? [];
     if (samples.length > 2) residuals.push(calculateTrendResidual(samples, tangent));
   }
-  return calculateMedian(residuals);
+  return calculateInterquartileMean(residuals);
 }
 
 /** Returns how far the dots were dragged, as the RMS radius of each stroke. */

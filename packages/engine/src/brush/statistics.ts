@@ -7,10 +7,11 @@ export function calculateRootMeanSquare(values: readonly number[]): number {
   return Math.sqrt(calculateMean(values.map((value) => value * value)));
 }
 
-export function calculateMedian(values: readonly number[]): number {
+/** Returns the mean of the middle half of `values`. */
+export function calculateInterquartileMean(values: readonly number[]): number {
   const sorted = [...values].sort((first, second) => first - second);
-  const middle = (sorted.length - 1) / 2;
-  return calculateMean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
+  const quarterCount = Math.floor(sorted.length / 4);
+  return calculateMean(sorted.slice(quarterCount, sorted.length - quarterCount));
 }
 
 export function subtractMean(values: readonly number[]): number[] {

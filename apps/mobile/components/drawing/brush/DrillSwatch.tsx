@@ -9,10 +9,10 @@ import { buildIdealPath, ROUND_LINE_PROPS } from "./strokePath";
 
 /** The nail on which every drill's paths are laid out. */
 export const DRILL_NAIL_GEOMETRY: NailGeometry = {
-  leftTipHalfWidth: 41,
-  rightTipHalfWidth: 41,
+  leftTipHalfWidth: 36,
+  rightTipHalfWidth: 36,
   length: 172,
-  cornerRounding: 0.85,
+  cornerRounding: 0.92,
 };
 
 const SWATCH_VIEW_BOX = { x: -56, y: -177, width: 112, height: 182 };

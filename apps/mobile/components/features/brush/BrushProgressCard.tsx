@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   table: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { flexDirection: "row", alignItems: "center" },
   title: { flex: 1 },
-  cell: { width: 56 },
+  cell: { width: 60 },
 });

@@ -6,7 +6,7 @@ import {
   PASSING_SCORE,
 } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Strong, Text } from "@/components/ui/Text";
@@ -26,10 +26,11 @@ const METRIC_LABELS: Record<BrushMetricName, string> = {
 function getVerdict({ score, fault }: BrushResult): string {
   if (!fault) return "Clean work";
   if (score >= PASSING_SCORE) return "Nicely done";
-  return score >= 50 ? "Getting close" : "Keep practicing";
+  return score >= 50 ? "Getting close" : "Not there yet";
 }
 
 function MetricRow({ name, score }: BrushMetric): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const tone = getScoreTone(score);
   return (
     <View
@@ -38,11 +39,16 @@ function MetricRow({ name, score }: BrushMetric): ReactNode {
       aria-label={`${METRIC_LABELS[name]} ${score}%`}
       style={styles.metric}
     >
-      <Text variant="secondary" style={styles.metricName}>
+      <Text variant="secondary" style={{ minWidth: 72 * fontScale }}>
         {METRIC_LABELS[name]}
       </Text>
       <ProgressBar fraction={score / 100} tone={tone} style={styles.bar} />
-      <Text variant="secondaryStrong" color={tone} align="right" style={styles.metricScore}>
+      <Text
+        variant="secondaryStrong"
+        color={tone}
+        align="right"
+        style={{ minWidth: 36 * fontScale }}
+      >
         {`${score}%`}
       </Text>
     </View>
@@ -92,7 +98,5 @@ const styles = StyleSheet.create({
   explanation: { padding: spacing.md, borderRadius: radius.control },
   metrics: { gap: spacing.xs },
   metric: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  metricName: { minWidth: 80 },
   bar: { flex: 1 },
-  metricScore: { minWidth: 40 },
 });

@@ -1,7 +1,14 @@
 import { render } from "@testing-library/react-native";
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 import { CANVAS_SIZE, paintStroke } from "@/test/brushTouches";
-import { createOnboardedServices, pressControl, renderApp, reportLayout } from "@/test/renderApp";
+import {
+  createOnboardedServices,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  reportLayout,
+} from "@/test/renderApp";
 import { DrillLinks } from "./DrillLinks";
 
 const EXACT_LINE = [
@@ -83,6 +90,16 @@ test("the list shows the new best score after going back", async () => {
   await submitStroke(EXACT_LINE);
   await pressControl("Close");
   expect(screen.getByRole("button", { name: "Center line, Trace, best 100%" })).toBeOnTheScreen();
+});
+
+test("Progress shows the best score of each stage", async () => {
+  await openCenterLine();
+  await submitStroke(EXACT_LINE);
+  await act(async () => router.push("/progress"));
+  await flushUpdates();
+  expect(
+    screen.getByLabelText("Center line, Trace best 100%, Dots not tried, Freehand not tried"),
+  ).toBeOnTheScreen();
 });
 
 test("a failed save keeps the result and can be repeated", async () => {

@@ -82,8 +82,8 @@ export const FAULT_EXPLANATIONS: Record<BrushFault, FaultExplanation> = {
     finding: "It sits too close to the cuticle.",
     tip: "Mark its highest point with a tiny dot first, and paint up to that.",
   },
-  leansLeft: { finding: "It leans to the left.", tip: LEAN_TIP },
-  leansRight: { finding: "It leans to the right.", tip: LEAN_TIP },
+  leansLeft: { finding: "The angle is off, with the top too far left.", tip: LEAN_TIP },
+  leansRight: { finding: "The angle is off, with the top too far right.", tip: LEAN_TIP },
   bowed: {
     finding: "It curves where it should be straight.",
     tip: "A wrist swings in an arc. Keep yours still and draw your whole hand toward you.",
