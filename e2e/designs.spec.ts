@@ -1,6 +1,6 @@
 import { expect, type Page, test } from "@playwright/test";
-import { fillKit, selectFilter, tickCheckbox, toggleKit } from "./states/designs";
-import { openApp, pressButton } from "./support/preview";
+import { fillKit, selectFilter, tickCheckbox, toggleKit } from "./states/designs.ts";
+import { openApp, pressButton } from "./support/preview.ts";
 
 function locateCards(page: Page) {
   return page.getByRole("button", { name: /, (Easy|Medium|Hard)(,|$)/ });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import { pressButton, setSwitch } from "../support/preview";
-import type { ScreenState } from "../support/screenStates";
+import { pressButton, setSwitch } from "../support/preview.ts";
+import type { ScreenState } from "../support/screenStates.ts";
 
 export async function tickCheckbox(page: Page, name: string | RegExp) {
   await page.getByRole("checkbox", { name, exact: true }).click();
