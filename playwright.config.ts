@@ -22,6 +22,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots.spec.ts" },
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.spec.ts" },
+    { name: "benchmark", testDir: "benchmarks", timeout: 900_000 },
   ],
   webServer: runningPreviewUrl
     ? undefined

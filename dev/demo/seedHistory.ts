@@ -1,3 +1,4 @@
+import { kitItems } from "@halfmoon/content";
 import {
   addDays,
   calculateTaskXp,
@@ -13,6 +14,13 @@ import { MIGRATIONS } from "@/storage/schema";
 import { createTables } from "@/storage/tables";
 import { generateHistory } from "./generateHistory";
 import type { DemoProfile } from "./profiles";
+
+const DEMO_KIT_ITEM_IDS = [
+  ...kitItems.filter(({ group }) => group === "basics").map(({ id }) => id),
+  "sheer-pink",
+  "white",
+  "cherry",
+];
 
 async function dropAllTables(database: Database): Promise<void> {
   const tables = await database.getAllAsync<{ name: string }>(
@@ -78,6 +86,7 @@ export async function seedHistory(
         attempt.sessionId,
       ]),
     );
+    await tables.ownedKit.setTicked(DEMO_KIT_ITEM_IDS, true);
     const taskXp = attempts.reduce((sum, { score }) => sum + calculateTaskXp(score), 0);
     const yesterday = addDays(today, -1);
     await tables.progress.save({

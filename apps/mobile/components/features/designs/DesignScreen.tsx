@@ -2,6 +2,8 @@ import type { Design } from "@halfmoon/content";
 import { router } from "expo-router";
 import { type ReactNode, useDeferredValue } from "react";
 import { Button } from "@/components/ui/Button";
+import { DrillLinks } from "../brush/DrillLinks";
+import { DesignDiaryEntries } from "../diary/DesignDiaryEntries";
 import { DesignFrame } from "./DesignFrame";
 import { DesignMaterials } from "./DesignMaterials";
 import { DesignOverview } from "./DesignOverview";
@@ -26,6 +28,8 @@ export function DesignScreen({ design }: { design: Design }): ReactNode {
         <>
           <DesignMaterials design={design} />
           <DesignSteps design={design} />
+          <DrillLinks drillIds={design.drillIds ?? []} />
+          <DesignDiaryEntries designId={design.id} />
         </>
       )}
     </DesignFrame>
