@@ -29,7 +29,7 @@ test("a first answer appears after going back to Progress", async ({ page }) => 
 
 test("a badge opens a sheet with its rule and closes again", async ({ page }) => {
   await openApp(page, "/progress", { profile: "threeWeeks" });
-  await pressButton(page, "30-day streak, locked, 21 of 30");
+  await pressButton(page, "30-day streak, 21 of 30, locked");
   const rule = page.getByText("Finish a session 30 days in a row.");
   await expect(rule).toBeVisible();
   await pressButton(page, "Close");
@@ -41,7 +41,7 @@ test("the finished self-check and its badge survive a reload", async ({ page }) 
   const checkboxes = page.getByRole("checkbox");
   await expect(checkboxes).toHaveCount(12);
   for (const checkbox of await checkboxes.all()) await checkbox.click();
-  const badge = page.getByRole("button", { name: "Self-check done, earned, Today" });
+  const badge = page.getByRole("button", { name: "Self-check done, Today, earned" });
   await expect(badge).toBeVisible();
 
   await page.goto("/progress");

@@ -39,11 +39,11 @@ export function AreaPicker({ accuracy, selectedArea, onSelect }: AreaPickerProps
             onPress={() => onSelect(area)}
             style={[styles.area, isSelected && styles.selected]}
           >
-            <Text variant="subheading" color={isSelected ? "background" : "textPrimary"}>
-              {score ?? "–"}
-            </Text>
             <Text variant="label" color={isSelected ? "background" : "textSecondary"}>
               {SHORT_NAMES[area]}
+            </Text>
+            <Text variant="subheading" color={isSelected ? "background" : "textPrimary"}>
+              {score ?? "–"}
             </Text>
           </Touchable>
         );

@@ -28,7 +28,7 @@ function BadgeTile({ badge, columnCount, onOpen }: BadgeTileProps): ReactNode {
     : describeBadgeProgress(badge);
   return (
     <Touchable
-      label={`${badge.name}, ${isLocked ? "locked" : "earned"}, ${detail}`}
+      label={`${badge.name}, ${detail}, ${isLocked ? "locked" : "earned"}`}
       onPress={() => onOpen(badge.id)}
       style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
     >

@@ -19,7 +19,7 @@ function LevelRow({ xp }: { xp: number }): ReactNode {
   const { level, nextLevel, fraction } = getXpLevelProgress(xp);
   const nextStep = nextLevel
     ? `${nextLevel.minimumXp - xp} XP to ${nextLevel.name}`
-    : "You’ve reached the top level";
+    : "The top level";
   return (
     <View
       accessible
@@ -69,7 +69,7 @@ export function SummaryCard({ progress, practicedDates }: SummaryCardProps): Rea
             {streak > 0 ? `${streak}-day streak` : "Finish a session to start a streak"}
           </Text>
         </View>
-        {practicedDates.length > 0 && (
+        {streak > 0 && (
           <Text variant="secondary" color="textSecondary">
             {`${practicedDates.length} of 7 this week`}
           </Text>

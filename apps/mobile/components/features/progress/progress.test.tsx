@@ -83,7 +83,7 @@ test.each([
   ["2026-06-01", "0 of 7"],
 ])("a streak of 5 that ended on %s shows as %s on its badge", async (lastActiveDate, expected) => {
   await openProgress(saveProgress({ streak: 5, lastActiveDate }));
-  expect(screen.getByLabelText(`7-day streak, locked, ${expected}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`7-day streak, ${expected}, locked`)).toBeOnTheScreen();
 });
 
 test("an earned badge shows its local date", async () => {
@@ -91,14 +91,14 @@ test("an earned badge shows its local date", async () => {
   await openProgress({
     write: (tables) => tables.progress.insertBadge({ badgeId: "sharpEye", at }),
   });
-  expect(screen.getByLabelText("Sharp eye, earned, Jun 3")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Sharp eye, Jun 3, earned")).toBeOnTheScreen();
 });
 
 test("the last self-check tick earns the badge", async () => {
   const otherIds = selfCheckItems.slice(1).map(({ id }) => id);
   await openProgress({ write: (tables) => tables.selfCheckTicks.setTicked(otherIds, true) });
   await pressControl(firstItem.text, "checkbox");
-  expect(screen.getByLabelText("Self-check done, earned, Today")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Self-check done, Today, earned")).toBeOnTheScreen();
 });
 
 test("a self-check tick reverts when its write fails", async () => {
