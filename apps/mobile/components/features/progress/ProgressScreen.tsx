@@ -34,14 +34,18 @@ function LowerSections(): ReactNode {
 }
 
 export function ProgressScreen(): ReactNode {
-  const query = combineQueries({ progress: useProgress(), trends: useTrends() });
+  const progress = useProgress();
+  const trends = useTrends();
   return (
     <Screen header={<StackHeader title="Progress" />}>
-      <QueryContent query={query}>
-        {({ progress, trends }) => (
+      {/* Home has already read `progress`, so this card is part of the first frame. */}
+      {progress.data && !trends.error && (
+        <SummaryCard progress={progress.data} practicedDates={trends.data?.practicedDates} />
+      )}
+      <QueryContent query={combineQueries({ progress, trends })}>
+        {(data) => (
           <>
-            <SummaryCard progress={progress} practicedDates={trends.practicedDates} />
-            <AccuracyCard trends={trends} />
+            <AccuracyCard trends={data.trends} />
             <LowerSections />
           </>
         )}

@@ -47,7 +47,8 @@ function LevelRow({ xp }: { xp: number }): ReactNode {
 
 interface SummaryCardProps {
   progress: Progress;
-  practicedDates: readonly DateKey[];
+  /** `undefined` while loading. */
+  practicedDates: readonly DateKey[] | undefined;
 }
 
 export function SummaryCard({ progress, practicedDates }: SummaryCardProps): ReactNode {
@@ -69,13 +70,13 @@ export function SummaryCard({ progress, practicedDates }: SummaryCardProps): Rea
             {streak > 0 ? `${streak}-day streak` : "Finish a session to start a streak"}
           </Text>
         </View>
-        {streak > 0 && (
+        {streak > 0 && practicedDates && (
           <Text variant="secondary" color="textSecondary">
             {`${practicedDates.length} of 7 this week`}
           </Text>
         )}
       </View>
-      <WeekStrip today={today} practicedDates={practicedDates} />
+      <WeekStrip today={today} practicedDates={practicedDates ?? []} />
     </Card>
   );
 }
