@@ -3,7 +3,6 @@ import { getShapeGeometry, type PhotoSlot } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { flushSync } from "react-dom";
 import { createRoot } from "react-dom/client";
-import Svg, { G } from "react-native-svg";
 import { BareNail } from "@/components/drawing/BareNail";
 import { DesignNail } from "@/components/drawing/design/DesignNail";
 import { Hand } from "@/components/drawing/Hand";
@@ -28,16 +27,16 @@ function SampleHand({ design }: { design: Design | null }): ReactNode {
     );
   }
   return (
-    <Svg viewBox="-300 -460 600 800">
-      <G transform="rotate(-7)">
+    <svg aria-hidden="true" viewBox="-300 -460 600 800">
+      <g transform="rotate(-7)">
         <Hand
           skinTone={SKIN_TONE}
           left={renderNail("left")}
           middle={renderNail("middle")}
           right={renderNail("right")}
         />
-      </G>
-    </Svg>
+      </g>
+    </svg>
   );
 }
 

@@ -1,4 +1,4 @@
-export type FileRoot = "document" | "cache";
+type FileRoot = "document" | "cache";
 
 export interface ByteRange {
   offset: number;

@@ -1,6 +1,6 @@
 import { designs } from "@halfmoon/content";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, DeviceEventEmitter, ScrollView } from "react-native";
 import { getPhotoUri } from "@/services/photos/photoFiles";
 import { createEntry, listStoredPhotos, pickPhoto, readDraft, readEntries } from "@/test/diary";
 import {
@@ -124,6 +124,16 @@ describe("the editor", () => {
 
     await pressControl("Leave anyway");
     expect(screen).toHavePathname("/");
+  });
+
+  test("scrolls to the note when the keyboard opens", async () => {
+    await renderApp(services, "/diary/edit");
+    const scrollToEnd = jest.spyOn(ScrollView.prototype, "scrollToEnd").mockClear();
+    await act(() =>
+      DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 300 } }),
+    );
+    expect(scrollToEnd).toHaveBeenCalled();
+    await act(() => DeviceEventEmitter.emit("keyboardDidHide"));
   });
 
   test("links the design chosen by picture", async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode, RefObject } from "react";
+import { type ReactNode, type RefObject, useEffect } from "react";
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -21,6 +21,14 @@ interface EditorFrameProps {
 /** Keeps the footer above the keyboard, and the last field above the footer. */
 export function EditorFrame({ header, footer, scrollRef, children }: EditorFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+
+  // iOS shrinks the layout before it reports the keyboard as visible, and Android afterwards.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, [scrollRef]);
 
   function revealLastField(): void {
     if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
