@@ -98,6 +98,16 @@ export const settingsStates: ScreenState[] = [
     },
   },
   {
+    name: "restore-failed",
+    path: "/restore-backup",
+    async prepare(page) {
+      await chooseFile(page, BACKUP_FIXTURE_PATH);
+      await setSwitch(page, "failWrites", true);
+      await pressButton(page, "Replace my data");
+      await page.getByText("Backup not restored").waitFor();
+    },
+  },
+  {
     name: "restore-done",
     path: "/restore-backup",
     async prepare(page) {

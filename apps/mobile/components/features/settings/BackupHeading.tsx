@@ -16,7 +16,7 @@ interface BackupHeadingProps {
 
 /** Names the current step of saving or restoring, and announces each new one. */
 export function BackupHeading({ icon, tone, title, message }: BackupHeadingProps): ReactNode {
-  useAnnouncement(title);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -28,6 +28,10 @@ export function BackupHeading({ icon, tone, title, message }: BackupHeadingProps
       </Text>
     </View>
   );
+}
+
+export function FailureHeading(props: Pick<BackupHeadingProps, "title" | "message">): ReactNode {
+  return <BackupHeading icon="alert-circle-outline" tone="error" {...props} />;
 }
 
 const styles = StyleSheet.create({

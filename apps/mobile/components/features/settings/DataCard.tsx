@@ -28,7 +28,7 @@ export function DataCard(): ReactNode {
       <Divider />
       <ListRow
         title="Erase all data"
-        subtitle={eraseUserData.isPending ? "Erasing…" : "Start again from nothing"}
+        subtitle={eraseUserData.isPending ? "Erasing…" : "Start over"}
         leading={<IconTile icon="trash-outline" tone="error" />}
         onPress={() => setIsConfirming(true)}
       />

@@ -32,7 +32,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
       <Divider />
       <ListRow
         title="Redo onboarding"
-        subtitle="New level and goals, same history"
+        subtitle="Your history stays"
         leading={<IconTile icon="refresh-outline" tone="secondaryAccent" />}
         onPress={() => router.push("/redo-onboarding")}
       />

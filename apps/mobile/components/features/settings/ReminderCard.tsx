@@ -60,7 +60,7 @@ export function ReminderCard({ profile }: { profile: Profile }): ReactNode {
       <Card variant="list">
         <SwitchRow
           title="Daily reminder"
-          subtitle={reminderOn ? "One notification a day" : "Off"}
+          subtitle={reminderOn ? "Once a day" : "Off"}
           leading={<IconTile icon="notifications-outline" tone="accent" />}
           isOn={reminderOn}
           onChange={(isOn) => changeReminder.mutate({ reminderOn: isOn })}

@@ -6,20 +6,21 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { ErrorNotice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { Tile } from "@/components/ui/Tile";
 import { type CheckedBackup, usePickBackup, useRestoreBackup } from "@/state/backup";
 import { usePreferenceStore } from "@/state/preferences";
 import { BackupContents } from "./BackupContents";
-import { BackupHeading } from "./BackupHeading";
+import { BackupHeading, FailureHeading } from "./BackupHeading";
 import { BackupProgress } from "./BackupProgress";
 import { describeRestoreError } from "./describeBackupError";
 
 const SCREEN_TITLE = "Restore a backup";
+/** No-break spaces keep the date on one line. */
+const DATE_TEMPLATE = "MMM\u00a0D,\u00a0YYYY";
 
 const STEPS = [
-  { title: "Choose your backup", subtitle: "A zip file named “halfmoon-backup”" },
+  { title: "Choose your backup", subtitle: "The zip file you saved" },
   { title: "See what it holds", subtitle: "We check the whole file first" },
   { title: "Confirm", subtitle: "Nothing changes until you do" },
 ];
@@ -33,7 +34,7 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
   const restoreBackup = useRestoreBackup();
   const isOnboarded = usePreferenceStore((preferences) => preferences.isOnboarded);
   const { createdAt, rowCounts } = backup.manifest;
-  const backupDate = formatDateKey(toDateKey(new Date(createdAt)), "MMM D, YYYY");
+  const backupDate = formatDateKey(toDateKey(new Date(createdAt)), DATE_TEMPLATE);
 
   if (restoreBackup.isSuccess) {
     return (
@@ -56,7 +57,6 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
     <BackupProgress label="Restoring" fraction={restoreBackup.progress ?? 0} />
   ) : (
     <>
-      {restoreBackup.error && <ErrorNotice message={describeRestoreError(restoreBackup.error)} />}
       <Button
         variant={isOnboarded ? "destructive" : "primary"}
         label={isOnboarded ? "Replace my data" : "Restore this backup"}
@@ -67,16 +67,23 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
   );
   return (
     <Screen header={<StackHeader title={SCREEN_TITLE} />} footer={footer}>
-      <BackupHeading
-        icon="document-text-outline"
-        tone="info"
-        title={`Backup from ${backupDate}`}
-        message={
-          isOnboarded
-            ? "It replaces everything now in Halfmoon on this phone. This can’t be undone."
-            : "The file is complete and ready to restore."
-        }
-      />
+      {restoreBackup.error ? (
+        <FailureHeading
+          title="Backup not restored"
+          message={describeRestoreError(restoreBackup.error)}
+        />
+      ) : (
+        <BackupHeading
+          icon="document-text-outline"
+          tone="info"
+          title={`Backup from ${backupDate}`}
+          message={
+            isOnboarded
+              ? "It replaces everything now in Halfmoon on this phone. This can’t be undone."
+              : "The file is complete and ready to restore."
+          }
+        />
+      )}
       <BackupContents rowCounts={rowCounts} />
     </Screen>
   );
@@ -90,25 +97,29 @@ export function RestoreScreen(): ReactNode {
 
   const footer =
     pickBackup.progress === null ? (
-      <>
-        {pickBackup.error && <ErrorNotice message={describeRestoreError(pickBackup.error)} />}
-        <Button
-          label="Choose a file"
-          isBusy={pickBackup.isPending}
-          onPress={() => pickBackup.mutate()}
-        />
-      </>
+      <Button
+        label="Choose a file"
+        isBusy={pickBackup.isPending}
+        onPress={() => pickBackup.mutate()}
+      />
     ) : (
       <BackupProgress label="Checking the file" fraction={pickBackup.progress} />
     );
   return (
     <Screen header={<StackHeader title={SCREEN_TITLE} />} footer={footer}>
-      <BackupHeading
-        icon="download-outline"
-        tone="info"
-        title="Pick up where you left off"
-        message="Bring back your progress, kit and diary from a backup you saved."
-      />
+      {pickBackup.error ? (
+        <FailureHeading
+          title="We can’t use that file"
+          message={describeRestoreError(pickBackup.error)}
+        />
+      ) : (
+        <BackupHeading
+          icon="download-outline"
+          tone="info"
+          title="Welcome back"
+          message="Bring back your progress, kit and diary from a backup you saved."
+        />
+      )}
       <Card variant="list">
         {STEPS.map((step, index) => (
           <ListRow

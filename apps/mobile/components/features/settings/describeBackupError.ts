@@ -8,7 +8,7 @@ const SAVE_MESSAGES: Partial<Record<BackupProblem, string>> = {
 };
 
 const RESTORE_MESSAGES: Record<BackupProblem, string> = {
-  notBackup: "That file isn’t a Halfmoon backup. Look for a zip file named “halfmoon-backup”.",
+  notBackup: "That file isn’t a Halfmoon backup. Look for the zip file that you saved.",
   damaged: "That file is incomplete or damaged. Download it again, or try another backup.",
   newerVersion: "That backup is from a newer Halfmoon. Update the app, then try again.",
   unsupportedZip:
@@ -20,13 +20,13 @@ const RESTORE_MESSAGES: Record<BackupProblem, string> = {
 
 export function describeSaveError(error: Error): string {
   const message = error instanceof BackupError ? SAVE_MESSAGES[error.problem] : undefined;
-  return message ?? "We couldn’t save the backup. Your data is safe. Please try again.";
+  return message ?? "Something went wrong, but your data is safe. Please try again.";
 }
 
 export function describeRestoreError(error: Error): string {
   const message =
     error instanceof BackupError
       ? RESTORE_MESSAGES[error.problem]
-      : "We couldn’t restore that file. Please try again.";
+      : "We couldn’t finish with that file. Please try again.";
   return `${message} Nothing has changed.`;
 }
