@@ -88,11 +88,11 @@ test("a second finger leaves the stroke alone", async ({ page }) => {
 
 test("a best score survives a restart", async ({ page }) => {
   await openApp(page, "/brush");
-  await pressButton(page, "Center line, Freehand, not tried");
+  await pressButton(page, "Center line, Freehand, Not tried");
   await drawDrillStroke(page, "center-line");
   await pressButton(page, "Check");
   await pressButton(page, "Done");
-  const stageButton = page.getByRole("button", { name: "Center line, Freehand, best 100%" });
+  const stageButton = page.getByRole("button", { name: "Center line, Freehand, 100%" });
   await expect(stageButton).toBeVisible();
 
   await page.goto("/brush");

@@ -21,7 +21,7 @@ export const brushStates: ScreenState[] = [
       await pressButton(page, "Next");
       await checkDrill(page, "center-line", ({ x, y }) => ({ x: x + 5, y }));
       await pressButton(page, "Close");
-      await page.getByRole("button", { name: /^Center line, Dots, best/ }).waitFor();
+      await page.getByRole("button", { name: /^Center line, Dots, \d+%/ }).waitFor();
     },
   },
   { name: "brush-trace", path: "/brush/deep-smile" },

@@ -18,7 +18,7 @@ export async function createPageMapping(page: Page): Promise<(point: Point) => P
 }
 
 /** Paints `strokes`, given in nail units, with real pointer events. */
-export async function drawStrokes(page: Page, strokes: readonly Polyline[]) {
+async function drawStrokes(page: Page, strokes: readonly Polyline[]) {
   const convertToPagePoint = await createPageMapping(page);
   for (const stroke of strokes) {
     const [start, ...points] = stroke.map(convertToPagePoint);

@@ -12,8 +12,12 @@ import { IconTile } from "@/components/ui/Tile";
 import { useBrushRecords } from "@/state/brush";
 import { spacing } from "@/theme/tokens";
 import { getScoreTone } from "../task/ScoreMark";
-import { countCompleteDrills, describeBestScore, getBestScore } from "./drillProgress";
+import { countCompleteDrills, getBestScore } from "./drillProgress";
 import { STAGE_NAMES } from "./stages";
+
+function describeBestScore(score: number | undefined): string {
+  return score === undefined ? "not tried" : `best ${score}%`;
+}
 
 function ScoreRow({ drill, records }: { drill: BrushDrill; records: TaskRecords }): ReactNode {
   const cells = BRUSH_STAGES.map((stage) => ({

@@ -11,11 +11,16 @@ import { Touchable } from "@/components/ui/Touchable";
 import { radius, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { getScoreTone } from "../task/ScoreMark";
-import { describeBestScore, getBestScore } from "./drillProgress";
+import { getBestScore } from "./drillProgress";
 import { openDrill, STAGE_NAMES } from "./stages";
 
 /** At the default text size. With larger text, the three buttons wrap. */
 const STAGE_MIN_WIDTH = 80;
+
+const UNTRIED_STATUSES = {
+  next: { status: "Start", color: "accent" },
+  later: { status: "Not tried", color: "textSecondary" },
+} as const;
 
 interface DrillCardProps {
   drill: BrushDrill;
@@ -28,9 +33,12 @@ function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushS
   const score = getBestScore(drill.id, stage, records);
   const isPassed = score !== undefined && score >= PASSING_SCORE;
   const isNext = stage === findIncompleteStage(drill.id, records);
+  const untried = isNext ? UNTRIED_STATUSES.next : UNTRIED_STATUSES.later;
+  const { status, color } =
+    score === undefined ? untried : { status: `${score}%`, color: getScoreTone(score) };
   return (
     <Touchable
-      label={`${drill.title}, ${STAGE_NAMES[stage]}, ${describeBestScore(score)}`}
+      label={`${drill.title}, ${STAGE_NAMES[stage]}, ${status}`}
       onPress={() => openDrill(drill.id, stage)}
       style={[
         styles.stage,
@@ -41,13 +49,9 @@ function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushS
       <Text variant="secondaryStrong">{STAGE_NAMES[stage]}</Text>
       <View style={styles.status}>
         {isPassed && <Icon name="checkmark" size={14} color="success" />}
-        {score === undefined ? (
-          <Text variant="label" color={isNext ? "accent" : "textSecondary"}>
-            {isNext ? "Start" : "Not tried"}
-          </Text>
-        ) : (
-          <Text variant="label" color={getScoreTone(score)}>{`${score}%`}</Text>
-        )}
+        <Text variant="label" color={color}>
+          {status}
+        </Text>
       </View>
     </Touchable>
   );

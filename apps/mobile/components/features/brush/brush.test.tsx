@@ -20,7 +20,7 @@ const SHIFTED_LINE = EXACT_LINE.map(({ x, y }) => ({ x: x + 6, y }));
 async function openCenterLine() {
   const services = await createOnboardedServices();
   await renderApp(services, "/brush");
-  await pressControl("Center line, Trace, not tried");
+  await pressControl("Center line, Trace, Start");
   await reportLayout("task-canvas", CANVAS_SIZE);
   return services;
 }
@@ -89,7 +89,7 @@ test("the list shows the new best score after going back", async () => {
   await openCenterLine();
   await submitStroke(EXACT_LINE);
   await pressControl("Close");
-  expect(screen.getByRole("button", { name: "Center line, Trace, best 100%" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Center line, Trace, 100%" })).toBeOnTheScreen();
 });
 
 test("Progress shows the best score of each stage", async () => {

@@ -9,10 +9,6 @@ export function getBestScore(
   return records[getBrushTaskId(drillId, stage)]?.bestScore;
 }
 
-export function describeBestScore(score: number | undefined): string {
-  return score === undefined ? "not tried" : `best ${score}%`;
-}
-
 export function countCompleteDrills(records: TaskRecords): number {
   return brushDrills.filter(({ id }) => findIncompleteStage(id, records) === undefined).length;
 }
