@@ -6,6 +6,8 @@ import { splitWords } from "./tokenize.ts";
 const MAX_RESULT_COUNT = 5;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_FUZZY_LENGTH = 6;
+/** Typo matching is the slow part, and a search for a title is short. */
+const MAX_FUZZY_TERM_COUNT = 8;
 
 /** Words in many titles or queries that say nothing about the subject. */
 const GENERIC_WORDS =
@@ -31,7 +33,7 @@ export function buildArticleIndex(articles: readonly Article[]): ArticleIndex {
     searchOptions: {
       prefix: (term, index, terms) =>
         index === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,
-      fuzzy: (term) => term.length >= MIN_FUZZY_LENGTH && 1,
+      fuzzy: (term, index) => index < MAX_FUZZY_TERM_COUNT && term.length >= MIN_FUZZY_LENGTH && 1,
     },
   });
   titles.addAll(articles);

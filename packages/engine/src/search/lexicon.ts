@@ -13,8 +13,10 @@ export interface Lexicon {
   /** Maps each keyword word to its stem. */
   stemsByWord: Map<string, string>;
   stems: Set<string>;
-  /** Keyword words by first letter: the candidates for a correction. */
-  wordsByInitial: Multimap<string, string>;
+  /** Keyword words by their first two letters. */
+  wordsByPrefix: Multimap<string, string>;
+  /** Keyword words by their first letter and the last letter of their stem. */
+  wordsByOuterLetters: Multimap<string, string>;
 }
 
 /** Returns a lexicon of the general vocabulary. `registerWord` adds the keyword words. */
@@ -31,12 +33,17 @@ export function createLexicon(): Lexicon {
     ordinaryWords: new Set(ordinaryWords.join(" ").split(" ")),
     stemsByWord: new Map(),
     stems: new Set(),
-    wordsByInitial: new Map(),
+    wordsByPrefix: new Map(),
+    wordsByOuterLetters: new Map(),
   };
 }
 
 export function getStem(lexicon: Lexicon, word: string): string {
   return lexicon.stemsByWord.get(word) ?? stemmer(word);
+}
+
+function getOuterLetters(stem: string): string {
+  return stem.charAt(0) + stem.slice(-1);
 }
 
 /** Adds `word` to `lexicon` and returns its stem. */
@@ -47,8 +54,20 @@ export function registerWord(lexicon: Lexicon, word: string): string {
   const stem = lexicon.unstemmedWords.has(word) ? word : stemmer(word);
   lexicon.stemsByWord.set(word, stem);
   lexicon.stems.add(stem);
-  appendValue(lexicon.wordsByInitial, word.charAt(0), word);
+  appendValue(lexicon.wordsByPrefix, word.slice(0, 2), word);
+  appendValue(lexicon.wordsByOuterLetters, getOuterLetters(stem), word);
   return stem;
+}
+
+/**
+ * Returns the keyword words worth comparing with `word`. A typo after the first letter leaves
+ * either the first two letters or the outer letters of the stem unchanged.
+ */
+export function listSimilarWords(lexicon: Lexicon, word: string): string[] {
+  return [
+    ...(lexicon.wordsByPrefix.get(word.slice(0, 2)) ?? []),
+    ...(lexicon.wordsByOuterLetters.get(getOuterLetters(getStem(lexicon, word))) ?? []),
+  ];
 }
 
 /** Returns whether `word` is a keyword word in any inflection, a stop word or a variant. */

@@ -1,5 +1,5 @@
 import { distance } from "fastest-levenshtein";
-import { getStem, isSearchWord, type Lexicon } from "./lexicon.ts";
+import { getStem, isSearchWord, type Lexicon, listSimilarWords } from "./lexicon.ts";
 
 const MIN_PREFIX_LENGTH = 3;
 const MIN_SWAP_LENGTH = 4;
@@ -9,10 +9,6 @@ const MIN_TWO_TYPO_LENGTH = 8;
 const MIN_JOINED_WORD_LENGTH = 3;
 const MAX_CORRECTABLE_LENGTH = 24;
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
-
-function getCandidates(lexicon: Lexicon, word: string): string[] {
-  return lexicon.wordsByInitial.get(word.charAt(0)) ?? [];
-}
 
 /** Repairs stretched letters ("itchyyy") and a mistyped "-ing" ("liftng"). */
 function findRepairedWord(lexicon: Lexicon, word: string): string | undefined {
@@ -25,7 +21,7 @@ function findRepairedWord(lexicon: Lexicon, word: string): string | undefined {
 
 function findShortestCompletion(lexicon: Lexicon, prefix: string): string | undefined {
   if (prefix.length < MIN_PREFIX_LENGTH) return undefined;
-  return getCandidates(lexicon, prefix)
+  return listSimilarWords(lexicon, prefix)
     .filter((candidate) => candidate.startsWith(prefix))
     .sort((first, second) => first.length - second.length)[0];
 }
@@ -50,7 +46,7 @@ function isWithinDistance(first: string, second: string, maxDistance: number): b
 /** Compares whole words first, then stems, which covers inflections that no keyword spells out. */
 function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
   if (word.length < MIN_ONE_TYPO_LENGTH) return undefined;
-  const candidates = getCandidates(lexicon, word);
+  const candidates = listSimilarWords(lexicon, word);
   const nearWords = candidates.filter((candidate) => isWithinDistance(word, candidate, 1));
   // A dropped letter is the most common typo, so the longest candidate wins.
   if (nearWords.length > 0)
@@ -63,15 +59,16 @@ function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
 
 function findInitialTypoWord(lexicon: Lexicon, word: string): string | undefined {
   if (word.length < MIN_INITIAL_TYPO_LENGTH) return undefined;
-  const tail = word.slice(1);
-  return ALPHABET.flatMap((letter) => [letter + tail, letter + word]).find((candidate) =>
-    lexicon.stemsByWord.has(candidate),
-  );
+  for (const ending of [word.slice(1), word]) {
+    const initial = ALPHABET.find((letter) => lexicon.stemsByWord.has(letter + ending));
+    if (initial) return initial + ending;
+  }
+  return undefined;
 }
 
 function findTwoTypoWord(lexicon: Lexicon, word: string): string | undefined {
   if (word.length < MIN_TWO_TYPO_LENGTH) return undefined;
-  return getCandidates(lexicon, word).find(
+  return listSimilarWords(lexicon, word).find(
     (candidate) =>
       candidate.length >= MIN_TWO_TYPO_LENGTH - 1 && isWithinDistance(word, candidate, 2),
   );
