@@ -10,6 +10,7 @@ import { TextField } from "@/components/ui/TextField";
 import { spacing } from "@/theme/tokens";
 import { CategoryGrid } from "./CategoryGrid";
 import { SearchResults } from "./SearchResults";
+import { loadSearchIndexes } from "./searchTips";
 
 const EXAMPLE_QUERIES = ["Lifts near cuticle", "Still sticky", "Itchy skin"];
 
@@ -36,6 +37,7 @@ export function TipsScreen(): ReactNode {
           icon="search-outline"
           value={query}
           onChangeText={changeQuery}
+          onFocus={loadSearchIndexes}
           maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="none"
           enterKeyHint="search"

@@ -13,13 +13,24 @@ export interface TipResults {
   articles: Article[];
 }
 
-let symptomIndex: SymptomIndex | undefined;
-let articleIndex: ArticleIndex | undefined;
+interface SearchIndexes {
+  symptomIndex: SymptomIndex;
+  articleIndex: ArticleIndex;
+}
 
-/** Builds both indexes on the first call, which keeps that work out of the launch. */
+let indexes: SearchIndexes | undefined;
+
+/** Builds the indexes on the first call, which keeps that work out of the launch. */
+export function loadSearchIndexes(): SearchIndexes {
+  indexes ??= {
+    symptomIndex: buildSymptomIndex(symptoms),
+    articleIndex: buildArticleIndex(articles),
+  };
+  return indexes;
+}
+
 export function searchTips(query: string): TipResults {
-  symptomIndex ??= buildSymptomIndex(symptoms);
-  articleIndex ??= buildArticleIndex(articles);
+  const { symptomIndex, articleIndex } = loadSearchIndexes();
   return {
     symptoms: searchSymptoms(symptomIndex, query),
     articles: searchArticles(articleIndex, query),
