@@ -7,7 +7,7 @@ import { NEUTRAL_GROUND } from "@/theme/colors";
 import { Drawing, type ViewBox } from "../Drawing";
 import { NAIL_EDGE_PROPS } from "../nailShading";
 
-const VIEW_BOX: ViewBox = { x: -190, y: -415, width: 380, height: 380 };
+const VIEW_BOX: ViewBox = { x: -210, y: -435, width: 420, height: 420 };
 const FAN_STEP_DEGREES = 14;
 
 /** A fan of swatch tips, one per option, so that none stands out as the answer. Fills its parent. */

@@ -43,9 +43,13 @@ export function GrayFigure({ colors }: FigureProps): ReactNode {
           <View key={hex} style={[styles.stripe, { backgroundColor: convertToGray(hex) }]} />
         ))}
       </View>
-      <Text variant="label" color="textSecondary" align="center">
-        {colors.map((hex) => Math.round(calculateLightness(hex))).join(" · ")}
-      </Text>
+      <View style={styles.values}>
+        {colors.map((hex) => (
+          <Text key={hex} variant="label" color="textSecondary">
+            {Math.round(calculateLightness(hex))}
+          </Text>
+        ))}
+      </View>
     </>
   );
 }
@@ -64,4 +68,10 @@ const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center" },
   drop: { width: 26, height: 26, borderRadius: radius.pill },
   stripe: { flex: 1 },
+  values: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+  },
 });
