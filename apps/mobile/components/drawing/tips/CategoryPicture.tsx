@@ -53,14 +53,24 @@ function ShapesArtwork(): ReactNode {
 }
 
 function LampArtwork(): ReactNode {
-  return <CuringLamp transform="translate(0 98) scale(0.9)" power="on" display="60" />;
+  return <CuringLamp transform="translate(0 98) scale(0.9)" power="on" display="" />;
 }
 
 function FilesArtwork(): ReactNode {
   return (
     <>
-      <NailFile transform="translate(-22 -46) rotate(-8) scale(1.2)" variant="gray" grit={180} />
-      <NailFile transform="translate(22 48) rotate(-8) scale(1.2)" variant="pink" grit={240} />
+      <NailFile
+        transform="translate(-22 -46) rotate(-8) scale(1.2)"
+        variant="gray"
+        grit={180}
+        hasGritLabel={false}
+      />
+      <NailFile
+        transform="translate(22 48) rotate(-8) scale(1.2)"
+        variant="pink"
+        grit={240}
+        hasGritLabel={false}
+      />
     </>
   );
 }

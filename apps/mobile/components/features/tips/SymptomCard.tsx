@@ -77,25 +77,25 @@ export function ExpandableSymptomCard({ symptom }: { symptom: Symptom }): ReactN
   const [isExpanded, setIsExpanded] = useState(false);
   if (isExpanded) return <SymptomCard symptom={symptom} />;
 
-  const urgency = symptom.help && URGENCY_PRESENTATIONS[symptom.help.urgency];
+  const { title, help, causes } = symptom;
+  const detail = help
+    ? `If so: ${URGENCY_PRESENTATIONS[help.urgency].label.toLowerCase()}`
+    : causes[0];
   return (
     <TouchableCard
-      label={urgency ? `${symptom.title}, ${urgency.label}` : symptom.title}
+      label={`${title}, ${detail}`}
       aria-expanded={false}
       onPress={() => setIsExpanded(true)}
       style={styles.row}
     >
       <View style={styles.fill}>
-        <Text variant="bodyStrong">{symptom.title}</Text>
-        {urgency ? (
-          <Text variant="secondaryStrong" color="error">
-            {`If so: ${urgency.label.toLowerCase()}`}
-          </Text>
-        ) : (
-          <Text variant="secondary" color="textSecondary">
-            {symptom.causes[0]}
-          </Text>
-        )}
+        <Text variant="bodyStrong">{title}</Text>
+        <Text
+          variant={help ? "secondaryStrong" : "secondary"}
+          color={help ? "error" : "textSecondary"}
+        >
+          {detail}
+        </Text>
       </View>
       <Icon name="chevron-down" size={18} color="textSecondary" />
     </TouchableCard>

@@ -48,7 +48,7 @@ describe("search", () => {
 
   test("expands a less likely result", async () => {
     await typeQuery("lifting, and the skin itches");
-    await pressControl("Gel lifts near the cuticle or sides");
+    await pressControl(/^Gel lifts near the cuticle or sides/);
     expect(screen.getByRole("link", { name: "Read: Why gel lifts" })).toBeOnTheScreen();
   });
 
