@@ -4,9 +4,7 @@ import { pressButton } from "./preview.ts";
 import { answerTask, leaveResult } from "./tasks.ts";
 
 /** The first session of a novice whose only goal is Shapes. */
-export const FIRST_SESSION_TASKS = ["shape", "prep", "mistake"].map(
-  (type) => getTasksOfType(type)[0],
-);
+const FIRST_SESSION_TASKS = ["shape", "prep", "mistake"].map((type) => getTasksOfType(type)[0]);
 
 export async function completeOnboarding(page: Page) {
   await pressButton(page, "Continue");

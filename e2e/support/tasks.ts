@@ -20,7 +20,7 @@ export async function openShapeEditor(page: Page) {
 }
 
 /** Drags each handle toward its target and corrects by what it then reports, as a learner would. */
-export async function dragHandlesToTarget(page: Page, task: ShapeTask) {
+async function dragHandlesToTarget(page: Page, task: ShapeTask) {
   for (const parameter of task.params) {
     const { name, direction } = HANDLES[parameter];
     const handle = page.getByRole("slider", { name });

@@ -1,17 +1,24 @@
-import * as z from "zod/mini";
-import { USER_TABLE_NAMES } from "@/storage/tables/snapshot";
+import { z } from "zod/v3";
+import { USER_TABLE_NAMES, type UserTableName } from "@/storage/tables/snapshot";
 import { BackupError } from "./BackupError";
 import { FORMAT_NAME, FORMAT_VERSION } from "./format";
 import { countSchema, parseJson } from "./rowSchemas";
 
 /** The fields that every format version has. */
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int() });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.number().int().safe(),
+});
+
+function hasEveryTable(rowCounts: object): rowCounts is Record<UserTableName, number> {
+  return USER_TABLE_NAMES.every((tableName) => tableName in rowCounts);
+}
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT_NAME),
   formatVersion: z.literal(FORMAT_VERSION),
-  createdAt: z.iso.datetime(),
-  rowCounts: z.record(z.enum(USER_TABLE_NAMES), countSchema),
+  createdAt: z.string().datetime(),
+  rowCounts: z.record(z.enum(USER_TABLE_NAMES), countSchema).refine(hasEveryTable),
   photoCount: countSchema,
 });
 

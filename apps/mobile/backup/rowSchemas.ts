@@ -9,7 +9,8 @@ import {
   THEME_PREFERENCES,
   TIME_OF_DAY_PATTERN,
 } from "@halfmoon/engine";
-import * as z from "zod/mini";
+// Metro does not tree-shake, and the Zod 4 entry points would add every locale to the bundle.
+import { z } from "zod/v3";
 import { PHOTO_FILE_NAME_PATTERN } from "@/services/photos/photoFiles";
 import type { StoredRow, UserTableName } from "@/storage/tables/snapshot";
 import { BackupError } from "./BackupError";
@@ -34,8 +35,8 @@ export function parseJson(text: string): unknown {
 }
 
 /** Validates the JSON in a text column and leaves the text as it is. */
-function createJsonColumnSchema(schema: z.ZodMiniType): z.ZodMiniString {
-  return z.string().check(z.refine((text) => schema.safeParse(parseJson(text)).success));
+function createJsonColumnSchema(schema: z.ZodType): z.ZodType<string> {
+  return z.string().refine((text) => schema.safeParse(parseJson(text)).success);
 }
 
 /** The id of a task that no longer exists is accepted with any type. */
@@ -43,19 +44,25 @@ function matchesTaskType(taskId: string, taskType: AttemptType): boolean {
   return (findTask(taskId)?.type ?? taskType) === taskType;
 }
 
-export const countSchema = z.int().check(z.gte(0));
-const idSchema = z.string().check(z.minLength(1), z.maxLength(200));
-const instantSchema = z.iso.datetime();
-const dateSchema = z.iso.date();
-const scoreSchema = z.int().check(z.gte(0), z.lte(100));
-const photoFileNameSchema = z.string().check(z.regex(PHOTO_FILE_NAME_PATTERN));
+export const countSchema = z.number().int().safe().gte(0);
+const idSchema = z.string().min(1).max(200);
+const instantSchema = z.string().datetime();
+const dateSchema = z.string().date();
+const scoreSchema = z.number().int().safe().gte(0).lte(100);
+const photoFileNameSchema = z.string().regex(PHOTO_FILE_NAME_PATTERN);
 /** The bound keeps the paths that are drawn from an answer finite. */
-const coordinateSchema = z.number().check(z.gte(-10_000), z.lte(10_000));
+const coordinateSchema = z.number().gte(-10_000).lte(10_000);
 
-const answerSchema: z.ZodMiniType<Answer> = z.discriminatedUnion("kind", [
+const answerSchema: z.ZodType<Answer> = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("shape"),
-    values: z.record(z.enum(["sideL", "sideR", "length", "apexY", "corner"]), coordinateSchema),
+    values: z.strictObject({
+      sideL: coordinateSchema,
+      sideR: coordinateSchema,
+      length: coordinateSchema,
+      apexY: coordinateSchema,
+      corner: coordinateSchema,
+    }),
   }),
   z.object({
     kind: z.literal("tap"),
@@ -65,7 +72,7 @@ const answerSchema: z.ZodMiniType<Answer> = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("strokes") }),
 ]);
 
-const plannedTaskSchema: z.ZodMiniType<PlannedTask> = z
+const plannedTaskSchema: z.ZodType<PlannedTask> = z
   .object({
     type: z.enum(TASK_TYPES),
     id: idSchema,
@@ -75,17 +82,17 @@ const plannedTaskSchema: z.ZodMiniType<PlannedTask> = z
       z.object({ kind: z.enum(["missed", "review"]), date: dateSchema }),
     ]),
   })
-  .check(z.refine(({ id, type }) => matchesTaskType(id, type)));
+  .refine(({ id, type }) => matchesTaskType(id, type));
 
-const ROW_SCHEMAS: Record<UserTableName, z.ZodMiniType<StoredRow>> = {
+const ROW_SCHEMAS: Record<UserTableName, z.ZodType<StoredRow>> = {
   profile: z.strictObject({
     id: z.literal(1),
     level: z.enum(EXPERIENCE_LEVELS),
-    goals: createJsonColumnSchema(z.array(z.enum(GOALS)).check(z.minLength(1))),
+    goals: createJsonColumnSchema(z.array(z.enum(GOALS)).min(1)),
     theme: z.enum(THEME_PREFERENCES),
     skin_tone: z.nullable(z.enum(["fair", "light", "tan", "brown", "deep"])),
-    reminder_on: z.literal([0, 1]),
-    reminder_time: z.string().check(z.regex(TIME_OF_DAY_PATTERN)),
+    reminder_on: z.number().int().gte(0).lte(1),
+    reminder_time: z.string().regex(TIME_OF_DAY_PATTERN),
     created_at: instantSchema,
   }),
   progress: z.strictObject({
@@ -98,13 +105,13 @@ const ROW_SCHEMAS: Record<UserTableName, z.ZodMiniType<StoredRow>> = {
   sessions: z.strictObject({
     id: idSchema,
     date: dateSchema,
-    task_refs: createJsonColumnSchema(z.array(plannedTaskSchema).check(z.minLength(1))),
+    task_refs: createJsonColumnSchema(z.array(plannedTaskSchema).min(1)),
     status: z.enum(["pending", "inProgress", "done"]),
     completed_at: z.nullable(instantSchema),
   }),
   attempts: z
     .strictObject({
-      sequence: z.int().check(z.gte(1)),
+      sequence: z.number().int().safe().gte(1),
       id: idSchema,
       task_type: z.enum([...TASK_TYPES, "brush"]),
       task_id: idSchema,
@@ -114,12 +121,10 @@ const ROW_SCHEMAS: Record<UserTableName, z.ZodMiniType<StoredRow>> = {
       local_date: dateSchema,
       session_id: z.nullable(idSchema),
     })
-    .check(
-      z.refine(({ task_id, task_type }) => matchesTaskType(task_id, task_type)),
-      z.refine(
-        ({ answer, task_type }) =>
-          answerSchema.safeParse(parseJson(answer)).data?.kind === ANSWER_KINDS[task_type],
-      ),
+    .refine(({ task_id, task_type }) => matchesTaskType(task_id, task_type))
+    .refine(
+      ({ answer, task_type }) =>
+        answerSchema.safeParse(parseJson(answer)).data?.kind === ANSWER_KINDS[task_type],
     ),
   starter_items: z.strictObject({
     ref_type: z.enum(["design", "article"]),

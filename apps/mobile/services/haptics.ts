@@ -5,7 +5,7 @@ import {
   notificationAsync,
 } from "expo-haptics";
 
-export type HapticKind = "tap" | "correct" | "incorrect";
+type HapticKind = "tap" | "correct" | "incorrect";
 
 export interface Haptics {
   play(kind: HapticKind): void;

@@ -6,7 +6,7 @@ import type { Haptics } from "./haptics";
 import type { PhotoServices } from "./photos";
 import type { ReminderServices } from "./reminder";
 
-export interface Clock {
+interface Clock {
   getNow(): Date;
 }
 

@@ -8,7 +8,7 @@ export { RecoveryScreen as ErrorBoundary } from "@/components/layout/RecoveryScr
 export const unstable_settings = { anchor: "(tabs)" };
 
 /** Routes with horizontal drags, which iOS would otherwise read as a swipe back. */
-const DRAG_ROUTE_PATTERN = /^(session|task\/|brush\/)/;
+const DRAG_ROUTE_PATTERN = /^(session|task\/|brush\/\[)/;
 
 export default function MainLayout(): ReactNode {
   return (

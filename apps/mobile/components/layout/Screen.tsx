@@ -45,6 +45,7 @@ export function Screen({
           contentContainerStyle={screenStyles.content}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          tabIndex={0}
         >
           {children}
         </ScrollView>

@@ -1,4 +1,5 @@
 import { EXPERIENCE_LEVELS, type ExperienceLevel, GOALS, type Goal } from "@halfmoon/engine";
+import { router } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Screen } from "@/components/layout/Screen";
@@ -8,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ErrorNotice } from "@/components/ui/Notice";
 import { SelectableCard } from "@/components/ui/SelectableCard";
 import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
 import { IconTile } from "@/components/ui/Tile";
 import { useServices } from "@/services/services";
 import { type OnboardingAnswers, useSaveOnboarding } from "@/state/profile";
@@ -74,6 +76,12 @@ export function OnboardingScreen({ initialAnswers, onLeave }: OnboardingScreenPr
             onPress={() => setLevel(option)}
           />
         ))}
+        {!onLeave && (
+          <TextButton
+            label="Changing phones? Restore a backup"
+            onPress={() => router.push("/restore-backup")}
+          />
+        )}
       </Screen>
     );
   }

@@ -37,10 +37,10 @@ export function RootNavigator(): ReactNode {
         </Screen>
       ) : (
         <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
-          <Stack.Protected guard={isOnboarded === true}>
+          <Stack.Protected guard={isOnboarded === true} redirectTo="onboarding">
             <Stack.Screen name="(main)" />
           </Stack.Protected>
-          <Stack.Protected guard={isOnboarded === false}>
+          <Stack.Protected guard={isOnboarded === false} redirectTo="(main)">
             <Stack.Screen name="onboarding" />
           </Stack.Protected>
         </Stack>

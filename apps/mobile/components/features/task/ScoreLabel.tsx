@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Tag } from "@/components/ui/Tag";
 import { getScoreTone } from "./ScoreMark";
 
-export function describeScore(type: TaskType, score: number): string {
+function describeScore(type: TaskType, score: number): string {
   if (type === "shape") return `${score}%`;
   return score >= PASSING_SCORE ? "Right" : "Missed";
 }
