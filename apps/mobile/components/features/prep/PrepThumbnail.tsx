@@ -2,9 +2,13 @@ import type { PrepCase } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Drawing } from "@/components/drawing/Drawing";
+import { LetteringVisibilityContext } from "@/components/drawing/prep/parts/shapes";
 import { prepScenes } from "@/components/drawing/prep/prepScenes";
 
-/** A decorative detail of the case's illustration. Fills its square parent. */
+/**
+ * A decorative detail of the case's illustration. Fills its square parent. It omits lettering,
+ * which would be illegible and would count as visible text of the enclosing button.
+ */
 export function PrepThumbnail({ prepCase }: { prepCase: PrepCase }): ReactNode {
   const { thumbnailCrop, backdrop, Artwork } = prepScenes[prepCase.imageRef];
   const { x, y, size } = thumbnailCrop;
@@ -13,7 +17,9 @@ export function PrepThumbnail({ prepCase }: { prepCase: PrepCase }): ReactNode {
       viewBox={{ x, y, width: size, height: size }}
       style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
     >
-      <Artwork />
+      <LetteringVisibilityContext value={false}>
+        <Artwork />
+      </LetteringVisibilityContext>
     </Drawing>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { ClipPath, Defs, Ellipse, G, Path, Text } from "react-native-svg";
 import { fontFamilies } from "@/theme/tokens";
 import { AxisGradient, CenterGradient, type GradientStop, useDefinition } from "../../gradients";
@@ -151,6 +151,8 @@ export function Clipped({ d, children }: { d: string; children: ReactNode }): Re
   );
 }
 
+export const LetteringVisibilityContext = createContext(true);
+
 interface LetteringProps {
   x?: number;
   /** The baseline. */
@@ -162,6 +164,8 @@ interface LetteringProps {
 }
 
 export function Lettering({ x = 0, y, size = 22, color = INK, text }: LetteringProps): ReactNode {
+  const isVisible = use(LetteringVisibilityContext);
+  if (!isVisible) return null;
   return (
     <Text
       x={x}

@@ -30,6 +30,6 @@ export const bitSpeed: PrepScene = {
   description:
     "The e-file’s display reads 7,000 RPM. A diamond flame bit is in the handpiece, and its pack reads 5,000 to 10,000 RPM.",
   backdrop: BACKDROPS.lilac,
-  thumbnailCrop: { x: -6, y: 14, size: 236 },
+  thumbnailCrop: { x: -2, y: 18, size: 226 },
   Artwork: BitSpeedArtwork,
 };

@@ -18,6 +18,6 @@ export const fileGrits: PrepScene = {
   description:
     "Three files lie beside a short, bare nail. The black square file is marked 80, the gray half-moon file 150, and the pink rounded file 240.",
   backdrop: BACKDROPS.sand,
-  thumbnailCrop: { x: 0, y: 20, size: 295 },
+  thumbnailCrop: { x: -2, y: 21, size: 292 },
   Artwork: FileGritsArtwork,
 };

@@ -38,6 +38,6 @@ export const gelOnSkin: PrepScene = {
   description:
     "A nail with a wet coat of violet gel. On the right, gel has run over the edge of the nail and pooled on the skin. The bottle and brush are beside it.",
   backdrop: BACKDROPS.sage,
-  thumbnailCrop: { x: 165, y: 20, size: 250 },
+  thumbnailCrop: { x: 182, y: 22, size: 236 },
   Artwork: GelOnSkinArtwork,
 };

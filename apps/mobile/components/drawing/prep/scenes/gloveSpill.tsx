@@ -42,6 +42,6 @@ export const gloveSpill: PrepScene = {
   description:
     "A hand in a blue nitrile glove. Wet pink gel is smeared across two fingers and the back of the hand. An open gel bottle stands beside it.",
   backdrop: BACKDROPS.blush,
-  thumbnailCrop: { x: 110, y: -4, size: 290 },
+  thumbnailCrop: { x: 120, y: -4, size: 284 },
   Artwork: GloveSpillArtwork,
 };

@@ -41,6 +41,6 @@ export const ledLight: PrepScene = {
   description:
     "A bare hand in a lit LED lamp. A chart shows the lamp’s two wavelengths: 365 nanometers, in the UVA band, and 405 nanometers, at the start of visible light.",
   backdrop: BACKDROPS.sky,
-  thumbnailCrop: { x: 40, y: 100, size: 320 },
+  thumbnailCrop: { x: 40, y: 108, size: 320 },
   Artwork: LedLightArtwork,
 };
