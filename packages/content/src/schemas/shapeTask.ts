@@ -13,7 +13,8 @@ export const shapeTaskSchema = taskSchema.extend({
   params: z.array(shapeParameterSchema).min(1),
   target: shapeValuesSchema,
   start: shapeValuesSchema,
-  tolerance: z.number().positive().max(1),
+  /** Below 0.22, one tolerance is under 20 pt of finger travel on the smallest screen. */
+  tolerance: z.number().min(0.22).max(1),
   explanations: z.partialRecord(
     shapeParameterSchema,
     z.strictObject({ tooLow: textSchema, tooHigh: textSchema }),
