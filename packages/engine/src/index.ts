@@ -6,6 +6,7 @@ export * from "./designs/index.ts";
 export * from "./diary/index.ts";
 export * from "./geometry/nailOutline.ts";
 export * from "./geometry/point.ts";
+export * from "./math/index.ts";
 export * from "./mistake/index.ts";
 export * from "./onboarding/starterSet.ts";
 export * from "./reminder/index.ts";

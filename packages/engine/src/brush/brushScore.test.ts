@@ -1,5 +1,6 @@
 import { BRUSH_STAGES, brushDrills } from "@halfmoon/content";
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { interpolatePoint } from "../geometry/point.ts";
 import { scoreBrushStrokes } from "./brushScore.ts";
 import { getIdealPaths } from "./idealPaths.ts";
@@ -30,7 +31,7 @@ const waveArbitrary = fc.record({
 });
 
 function checkProperty(...argumentsOfProperty) {
-  fc.assert(fc.property(...argumentsOfProperty), { seed: 8, numRuns: 8 });
+  fc.assert(fc.property(...argumentsOfProperty), { ...PROPERTY_OPTIONS, numRuns: 8 });
 }
 
 describe.each(brushDrills)("$id", (drill) => {
@@ -173,7 +174,8 @@ describe.each(brushDrills)("$id", (drill) => {
     });
     const strokesArbitrary = fc.array(fc.array(pointArbitrary, { minLength: 1 }));
     checkProperty(stageArbitrary, strokesArbitrary, (stage, strokes) => {
-      expect(String(getScore(stage, strokes))).toMatch(/^(\d{1,2}|100)$/);
+      const score = getScore(stage, strokes);
+      return Number.isInteger(score) && score >= 0 && score <= 100;
     });
   });
 

@@ -41,10 +41,10 @@ export interface BrushResult {
   strayRuns: Polyline[];
 }
 
-function findStrayRuns(samples: readonly Projection[], maxDistance: number): Polyline[] {
+function findStrayRuns(samples: readonly Projection[], maximumDistance: number): Polyline[] {
   const runs: Point[][] = [[]];
   for (const { point, distance } of samples) {
-    if (distance > maxDistance) {
+    if (distance > maximumDistance) {
       runs.at(-1)?.push(point);
     } else {
       runs.push([]);

@@ -1,12 +1,13 @@
 import type { BrushDrill } from "@halfmoon/content";
 import { calculateDistance, interpolatePoint, type Point } from "../geometry/point.ts";
+import { calculateSum } from "../math/statistics.ts";
 import { getIdealPaths } from "./idealPaths.ts";
 import { pairStrokesWithPaths } from "./pairing.ts";
 import { calculateLength, type Polyline, resamplePolyline } from "./polyline.ts";
 
 const SAMPLE_SPACING = 1;
 /** Long paint is sampled more coarsely, which bounds the cost of the two nearest-point searches. */
-const MAX_SAMPLE_COUNT = 360;
+const MAXIMUM_SAMPLE_COUNT = 360;
 /** Paint beside a segment still covers it: distance across counts this much of distance along. */
 export const ACROSS_WEIGHT = 1 / 3;
 const FINGER_AXIS = { x: 0, y: -1 };
@@ -138,8 +139,8 @@ export function compareWithIdeal(drill: BrushDrill, strokes: readonly Polyline[]
   const pathSegments = idealPaths.map(splitIntoSegments);
   const segments = pathSegments.flat();
 
-  const paintLength = strokes.reduce((sum, stroke) => sum + calculateLength(stroke), 0);
-  const spacing = Math.max(SAMPLE_SPACING, paintLength / MAX_SAMPLE_COUNT);
+  const paintLength = calculateSum(strokes.map(calculateLength));
+  const spacing = Math.max(SAMPLE_SPACING, paintLength / MAXIMUM_SAMPLE_COUNT);
   const resampledStrokes = strokes.map((stroke) => resamplePolyline(stroke, spacing));
 
   const isRow = isRowDrill(drill);

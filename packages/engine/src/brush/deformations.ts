@@ -1,9 +1,9 @@
 import type { BrushDrill } from "@halfmoon/content";
 import type { Point } from "../geometry/point.ts";
+import { calculateRootMeanSquare, fitFactor } from "../math/statistics.ts";
 import type { Projection, Segment } from "./comparison.ts";
 import type { BrushFault, FaultCandidate } from "./faults.ts";
 import { calculateCentroid } from "./polyline.ts";
-import { calculateRootMeanSquare, fitFactor } from "./statistics.ts";
 
 /** One way of getting a whole figure wrong, as a displacement of each of its segments. */
 interface Deformation {

@@ -14,12 +14,12 @@ const lineDrillIds = brushDrills.filter(({ kind }) => kind !== "dots").map(({ id
 const allDrillIds = brushDrills.map(({ id }) => id);
 const ARCH_IDS = ["half-moon", "shallow-smile", "deep-smile", "v-tip"];
 
-const displace = (getOffset) => (strokes) =>
+const createDisplacement = (getOffset) => (strokes) =>
   mapPoints(strokes, (point) => {
     const { x = 0, y = 0 } = getOffset(point);
     return { x: point.x + x, y: point.y + y };
   });
-const transform = (options) => (strokes) => transformStrokes(strokes, options);
+const createTransform = (options) => (strokes) => transformStrokes(strokes, options);
 
 /** Applies `distort` to a trace with the slight tremor of a real hand. */
 function scoreDistortedTrace(drillId, distort) {
@@ -29,30 +29,46 @@ function scoreDistortedTrace(drillId, distort) {
 }
 
 describe.each([
-  ["rightCornerLower", ARCH_IDS, displace(({ x }) => ({ y: 0.32 * Math.max(0, x) }))],
-  ["leftCornerLower", ARCH_IDS, displace(({ x }) => ({ y: 0.32 * Math.max(0, -x) }))],
-  ["tooFlat", ARCH_IDS, transform({ scaleY: 0.5 })],
-  ["tooDeep", ARCH_IDS, transform({ scaleY: 1.5 })],
-  ["tooNarrow", [...ARCH_IDS, "leaf", "heart"], transform({ scaleX: 0.7 })],
-  ["tooFarRight", allDrillIds.filter((id) => id !== "diagonal"), displace(() => ({ x: 7 }))],
-  ["tooHigh", [...ARCH_IDS, "diagonal", "even-dots", "wave", "heart"], displace(() => ({ y: -8 }))],
+  ["rightCornerLower", ARCH_IDS, createDisplacement(({ x }) => ({ y: 0.32 * Math.max(0, x) }))],
+  ["leftCornerLower", ARCH_IDS, createDisplacement(({ x }) => ({ y: 0.32 * Math.max(0, -x) }))],
+  ["tooFlat", ARCH_IDS, createTransform({ scaleY: 0.5 })],
+  ["tooDeep", ARCH_IDS, createTransform({ scaleY: 1.5 })],
+  ["tooNarrow", [...ARCH_IDS, "leaf", "heart"], createTransform({ scaleX: 0.7 })],
+  [
+    "tooFarRight",
+    allDrillIds.filter((id) => id !== "diagonal"),
+    createDisplacement(() => ({ x: 7 })),
+  ],
+  [
+    "tooHigh",
+    [...ARCH_IDS, "diagonal", "even-dots", "wave", "heart"],
+    createDisplacement(() => ({ y: -8 })),
+  ],
   [
     "leansRight",
     ["center-line", "parallel-stripes", "even-dots", "wave", "leaf"],
-    transform({ angle: 0.16 }),
+    createTransform({ angle: 0.16 }),
   ],
   [
     "bowed",
     ["center-line", "parallel-stripes"],
-    displace(({ y }) => ({ x: 8 - (y + 86) ** 2 / 650 })),
+    createDisplacement(({ y }) => ({ x: 8 - (y + 86) ** 2 / 650 })),
   ],
-  ["tooSmall", ["leaf", "heart", "mirrored-swirl"], transform({ scaleX: 0.75, scaleY: 0.75 })],
-  ["bendsTooFlat", ["wave"], transform({ scaleX: 0.6 })],
-  ["gapsTooNarrow", ["parallel-stripes", "even-dots"], transform({ scaleX: 0.75, scaleY: 0.85 })],
+  [
+    "tooSmall",
+    ["leaf", "heart", "mirrored-swirl"],
+    createTransform({ scaleX: 0.75, scaleY: 0.75 }),
+  ],
+  ["bendsTooFlat", ["wave"], createTransform({ scaleX: 0.6 })],
+  [
+    "gapsTooNarrow",
+    ["parallel-stripes", "even-dots"],
+    createTransform({ scaleX: 0.75, scaleY: 0.85 }),
+  ],
   [
     "unevenHalves",
     ["heart", "mirrored-swirl"],
-    displace(({ x }) => ({ y: 0.32 * Math.max(0, x) })),
+    createDisplacement(({ x }) => ({ y: 0.32 * Math.max(0, x) })),
   ],
   [
     "unevenSpacing",
@@ -71,7 +87,7 @@ describe.each([
     (strokes) =>
       strokes.flatMap((stroke) => [sliceStroke(stroke, 0, 0.3), sliceStroke(stroke, 0.5, 1)]),
   ],
-  ["overshoot", ["center-line", "parallel-stripes"], transform({ scaleY: 1.25 })],
+  ["overshoot", ["center-line", "parallel-stripes"], createTransform({ scaleY: 1.25 })],
   [
     "missingPart",
     ["parallel-stripes", "even-dots", "leaf", "mirrored-swirl"],

@@ -1,11 +1,11 @@
 import type { BrushDrill } from "@halfmoon/content";
+import { calculateRootMeanSquare, calculateSum } from "../math/statistics.ts";
 import { sortByKeys } from "../sortByKeys.ts";
 import type { Comparison, Projection, SegmentMatch } from "./comparison.ts";
 import { fitDeformations } from "./deformations.ts";
 import type { BrushFault, FaultCandidate } from "./faults.ts";
 import type { Measurements } from "./measurements.ts";
 import { calculateLength } from "./polyline.ts";
-import { calculateMean, calculateRootMeanSquare } from "./statistics.ts";
 
 /** Paint is a scribble when its wobble and its length, in nail units, both exceed these. */
 const SCRIBBLE = { wobble: 5, length: 400 };
@@ -16,7 +16,7 @@ const BARE_DISTANCE = 3;
 const EXTRA_DISTANCE = 5;
 /** A path is missing when more than this fraction of it is bare. */
 const MISSING_PATH_FRACTION = 0.6;
-/** An unexplained offset is blamed on uneven halves when this fraction of it is asymmetry. */
+/** An unexplained offset is classified as `unevenHalves` when this fraction of it is asymmetry. */
 const UNEVEN_HALVES_FRACTION = 0.55;
 
 /** Makes the sizes of unlike faults comparable. Below 1, a more specific fault takes precedence. */
@@ -76,9 +76,10 @@ function classifyBareSegments(matches: readonly SegmentMatch[]): BrushFault {
   const { segment } = sortByKeys(matches, (match) => [-getBareDistance(match)])[0] as SegmentMatch;
   const bareFlags = matches
     .filter((match) => match.segment.pathIndex === segment.pathIndex)
-    .map((match) => Math.sign(getBareDistance(match)));
-  if (calculateMean(bareFlags) > MISSING_PATH_FRACTION) return "missingPart";
-  return bareFlags[0] === 1 || bareFlags.at(-1) === 1 ? "stopsShort" : "gap";
+    .map((match) => getBareDistance(match) > 0);
+  const bareFraction = bareFlags.filter(Boolean).length / bareFlags.length;
+  if (bareFraction > MISSING_PATH_FRACTION) return "missingPart";
+  return bareFlags[0] || bareFlags.at(-1) ? "stopsShort" : "gap";
 }
 
 /** The corners of a painted arch are its leftmost and rightmost stroke ends. */
@@ -136,7 +137,7 @@ export function findMainFault(
   measurements: Measurements,
 ): BrushFault {
   const { idealPaths, paintLength, matches } = comparison;
-  const idealLength = idealPaths.reduce((sum, path) => sum + calculateLength(path), 0);
+  const idealLength = calculateSum(idealPaths.map(calculateLength));
   const isSpreadOut = measurements.wobble > SCRIBBLE.wobble;
 
   if (paintLength < BARELY_STARTED_LENGTH_FRACTION * idealLength) return "barelyStarted";

@@ -1,5 +1,13 @@
 import type { BrushDrill } from "@halfmoon/content";
 import { calculateDistance, type Point } from "../geometry/point.ts";
+import { clampValue } from "../math/clampValue.ts";
+import {
+  calculateInterquartileMean,
+  calculateMean,
+  calculateRootMeanSquare,
+  fitFactor,
+  subtractMean,
+} from "../math/statistics.ts";
 import {
   ACROSS_WEIGHT,
   type Comparison,
@@ -10,13 +18,6 @@ import {
 } from "./comparison.ts";
 import { calculateRowPosition } from "./pairing.ts";
 import { calculateCentroid } from "./polyline.ts";
-import {
-  calculateInterquartileMean,
-  calculateMean,
-  calculateRootMeanSquare,
-  fitFactor,
-  subtractMean,
-} from "./statistics.ts";
 
 /** A segment is fully covered by paint within `full` nail units, and not at all beyond `none`. */
 const COVER_DISTANCES = { full: 2, none: 7 };
@@ -63,7 +64,7 @@ function calculateCoveredFraction(match: SegmentMatch | undefined, tolerance: nu
   const beyondEnd = Math.max(0, Math.abs(along) - segment.halfLength);
   const distance = Math.hypot(beyondEnd, (ACROSS_WEIGHT * across) / tolerance);
   const { full, none } = COVER_DISTANCES;
-  return Math.min(1, Math.max(0, (none - distance) / (none - full)));
+  return clampValue((none - distance) / (none - full), 0, 1);
 }
 
 /** Returns the RMS distance of `samples` from their own straight trend in `direction`. */

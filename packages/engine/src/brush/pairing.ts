@@ -1,4 +1,5 @@
 import type { Point } from "../geometry/point.ts";
+import { clampValue } from "../math/clampValue.ts";
 import { sortByKeys } from "../sortByKeys.ts";
 import { calculateCentroid, type Polyline } from "./polyline.ts";
 
@@ -29,6 +30,6 @@ export function pairStrokesWithPaths(
   return positions.map((position) =>
     markStarts.length === idealPaths.length
       ? markStarts.filter((start) => start <= position).length - 1
-      : Math.min(idealPaths.length - 1, Math.max(0, Math.round(position))),
+      : clampValue(Math.round(position), 0, idealPaths.length - 1),
   );
 }

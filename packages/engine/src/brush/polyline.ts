@@ -1,5 +1,5 @@
 import { calculateDistance, interpolatePoint, type Point } from "../geometry/point.ts";
-import { calculateMean } from "./statistics.ts";
+import { calculateMean } from "../math/statistics.ts";
 
 /** Points in nail units, joined by straight lines. A single point is a dot. */
 export type Polyline = readonly Point[];

@@ -7,7 +7,10 @@ export function calculateChoiceScore(task: ChoiceTask, optionId: string): number
 /** Returns a Fisher–Yates shuffle of `items`. `getRandom` returns values in [0, 1). */
 export function shuffleItems<Item>(items: readonly Item[], getRandom: () => number): Item[] {
   const remainingItems = [...items];
-  return items.flatMap(() =>
-    remainingItems.splice(Math.floor(getRandom() * remainingItems.length), 1),
-  );
+  const shuffledItems: Item[] = [];
+  while (remainingItems.length > 0) {
+    const index = Math.floor(getRandom() * remainingItems.length);
+    shuffledItems.push(...remainingItems.splice(index, 1));
+  }
+  return shuffledItems;
 }

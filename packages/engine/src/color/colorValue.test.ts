@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { formatHex } from "./channels.ts";
 import { calculateLightness, calculateSaturation, convertToGray } from "./colorValue.ts";
 
@@ -20,14 +21,14 @@ test("convertToGray preserves lightness", () => {
     fc.property(anyHex, (hex) => {
       expect(calculateLightness(convertToGray(hex))).toBeCloseTo(calculateLightness(hex), 0);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 
 test("convertToGray removes all saturation", () => {
   fc.assert(
     fc.property(anyHex, (hex) => calculateSaturation(convertToGray(hex)) === 0),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

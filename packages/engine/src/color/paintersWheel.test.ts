@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { calculateWarmth, calculateWheelAngle, WHEEL_COLORS } from "./paintersWheel.ts";
 
 test("the wheel colors lie 30 degrees apart", () => {
@@ -11,7 +12,7 @@ test("every color has an angle in [0, 360)", () => {
       const angle = calculateWheelAngle(hex);
       return angle >= 0 && angle < 360;
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

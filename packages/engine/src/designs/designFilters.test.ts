@@ -1,5 +1,6 @@
 import { designs } from "@halfmoon/content";
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import {
   DESIGN_FILTER_FIELDS,
   filterDesigns,
@@ -46,5 +47,5 @@ test("a design matches any filters built from its own values", () => {
       expect(filterDesigns(designs, filters)).toContain(design);
     },
   );
-  fc.assert(property, { seed: 1 });
+  fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -1,5 +1,6 @@
 import { designs, kitItems } from "@halfmoon/content";
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { findClosestDesign, matchDesignsToKit, suggestNextItem } from "./kitMatch.ts";
 
 const allItemIds = kitItems.map(({ id }) => id);
@@ -45,7 +46,7 @@ test("no item completes more designs than the suggested one", () => {
       expect(suggestion?.unlockedCount ?? 0).toBe(Math.max(...gains));
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 40 });
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 40 });
 });
 
 test("the closest design has the fewest missing items, then the lowest difficulty", () => {

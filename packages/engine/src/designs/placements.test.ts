@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { buildPatternPlacements, buildScatterPlacements, placeMotif } from "./placements.ts";
 
 const scatterOptions = { count: 200, denseY: -200, sparseY: 0, maximumRadius: 3, seed: 1 };
@@ -35,5 +36,5 @@ test("most flecks fall in the dense half, for any seed", () => {
     const flecks = buildScatterPlacements({ ...scatterOptions, seed });
     expect(flecks.filter(([, y]) => y < -100).length).toBeGreaterThan(120);
   });
-  fc.assert(property, { seed: 1, numRuns: 30 });
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 30 });
 });

@@ -1,6 +1,7 @@
 import type { Placement } from "@halfmoon/content";
 import { NAIL_HALF_WIDTH } from "../geometry/nailOutline.ts";
 import { formatPoint } from "../geometry/point.ts";
+import { hashToFraction } from "../math/hashToFraction.ts";
 
 const MOTIF_RADIUS = 10;
 const COORDINATE_PAIR_PATTERN = /(-?[\d.]+) (-?[\d.]+)/g;
@@ -36,11 +37,6 @@ export function buildPatternPlacements(
     }
   }
   return placements;
-}
-
-/** Returns a repeatable value from 0 to 1 that looks random across consecutive `seed` values. */
-function hashToFraction(seed: number): number {
-  return Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
 }
 
 interface ScatterOptions {

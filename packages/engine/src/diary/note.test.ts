@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { countNoteCharacters } from "./note.ts";
 
 const SINGLE_CHARACTERS = [
@@ -27,7 +28,7 @@ test("counts each character of a sequence once", () => {
     fc.property(fc.array(fc.constantFrom(...SINGLE_CHARACTERS)), (characters) => {
       expect(countNoteCharacters(characters.join(""))).toBe(characters.length);
     }),
-    { seed: 6 },
+    PROPERTY_OPTIONS,
   );
 });
 

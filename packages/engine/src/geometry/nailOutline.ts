@@ -2,7 +2,7 @@ import type { NailShape } from "@halfmoon/content";
 import { formatPoint, interpolatePoint, type Point } from "./point.ts";
 
 /**
- * A nail seen from above, in drawing units: the nail bed is 100 wide, the origin is the center of
+ * A nail seen from above, in nail units: the nail bed is 100 wide, the origin is the center of
  * the cuticle, and the tip points to negative y.
  */
 export interface NailGeometry {

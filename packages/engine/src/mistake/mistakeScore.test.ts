@@ -1,5 +1,6 @@
 import { mistakeTasks } from "@halfmoon/content";
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { calculateMistakeScore } from "./mistakeScore.ts";
 
 const task = { flawZone: { x: 10, y: -20, r: 5 } };
@@ -20,7 +21,7 @@ test("depends on the distance from the zone's center, in any direction", () => {
       const point = { x: 10 + distance * Math.cos(angle), y: -20 + distance * Math.sin(angle) };
       expect(calculateMistakeScore(task, point)).toBe(distance < 5 ? 100 : 0);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

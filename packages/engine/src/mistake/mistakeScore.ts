@@ -1,7 +1,7 @@
 import type { MistakeTask } from "@halfmoon/content";
 import { calculateDistance, type Point } from "../geometry/point.ts";
 
-/** Returns 100 if `point`, in drawing units, lies inside or on the flaw zone, and 0 otherwise. */
+/** Returns 100 if `point`, in nail units, lies inside or on the flaw zone, and 0 otherwise. */
 export function calculateMistakeScore(
   { flawZone }: Pick<MistakeTask, "flawZone">,
   point: Point,

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { buildNailProfile } from "./nailProfile.ts";
 
 const geometries = fc.record({
@@ -35,6 +36,6 @@ test("has its highest point at the apex", () => {
       const { path, apex } = buildNailProfile(geometry);
       expect(Math.min(...parsePathPoints(path).map(({ y }) => y))).toBeCloseTo(apex.y, 1);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { convertTimeOfDayToDate, parseTimeOfDay, serializeTimeOfDay } from "./timeOfDay.ts";
 
 const timeArbitrary = fc.record({ hour: fc.nat(23), minute: fc.nat(59) });
@@ -20,7 +21,7 @@ test("parses every serialized time back to itself", () => {
     fc.property(timeArbitrary, (time) => {
       expect(parseTimeOfDay(serializeTimeOfDay(time))).toEqual(time);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 

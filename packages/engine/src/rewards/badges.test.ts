@@ -12,12 +12,12 @@ const NO_FACTS = {
   tickedSelfCheckIds: [],
 };
 
-function withScores(tasks, bestScore) {
+function createScoreFacts(tasks, bestScore) {
   return { taskRecords: Object.fromEntries(tasks.map(({ id }) => [id, { bestScore }])) };
 }
 
-function withPassedTasks(type, taskCount) {
-  return withScores(
+function createPassedTaskFacts(type, taskCount) {
+  return createScoreFacts(
     getTasksOfType(type)
       .slice(0, taskCount)
       .map(({ task }) => task),
@@ -25,7 +25,7 @@ function withPassedTasks(type, taskCount) {
   );
 }
 
-function withSelfCheckTicks(tickCount) {
+function createSelfCheckFacts(tickCount) {
   return { tickedSelfCheckIds: selfCheckItems.slice(0, tickCount).map(({ id }) => id) };
 }
 
@@ -35,20 +35,20 @@ describe.each([
   ["monthStreak", { streak: 29 }, { streak: 30 }],
   [
     "fiveShapes",
-    withScores(
+    createScoreFacts(
       shapeTasks.filter(({ shape }) => shape !== "oval"),
       100,
     ),
-    withScores(shapeTasks.slice(0, 5), 80),
+    createScoreFacts(shapeTasks.slice(0, 5), 80),
   ],
-  ["steadyHand", withScores(shapeTasks, 94), withScores(shapeTasks.slice(0, 1), 95)],
-  ["sharpEye", withPassedTasks("mistake", 14), withPassedTasks("mistake", 15)],
-  ["colorSense", withPassedTasks("color", 29), withPassedTasks("color", 30)],
-  ["safeHands", withPassedTasks("prep", 19), withPassedTasks("prep", 20)],
+  ["steadyHand", createScoreFacts(shapeTasks, 94), createScoreFacts(shapeTasks.slice(0, 1), 95)],
+  ["sharpEye", createPassedTaskFacts("mistake", 14), createPassedTaskFacts("mistake", 15)],
+  ["colorSense", createPassedTaskFacts("color", 29), createPassedTaskFacts("color", 30)],
+  ["safeHands", createPassedTaskFacts("prep", 19), createPassedTaskFacts("prep", 20)],
   ["finishedDesign", { tickedStepCounts: { dots: 3 } }, { tickedStepCounts: { dots: 4 } }],
   ["firstPhoto", { diaryEntryCount: 0 }, { diaryEntryCount: 1 }],
   ["portfolio", { diaryEntryCount: 9 }, { diaryEntryCount: 10 }],
-  ["selfCheckDone", withSelfCheckTicks(11), withSelfCheckTicks(12)],
+  ["selfCheckDone", createSelfCheckFacts(11), createSelfCheckFacts(12)],
 ])("%s", (badgeId, factsBelow, factsAtThreshold) => {
   test("is not earned just below its threshold", () => {
     expect(findNewBadges({ ...NO_FACTS, ...factsBelow }, [])).not.toContain(badgeId);

@@ -26,7 +26,7 @@ export function calculateTaskXp(score: number): number {
 }
 
 export function getXpLevelProgress(xp: number): XpLevelProgress {
-  const level = XP_LEVELS.filter(({ minimumXp }) => minimumXp <= xp).pop() ?? FIRST_XP_LEVEL;
+  const level = XP_LEVELS.findLast(({ minimumXp }) => minimumXp <= xp) ?? FIRST_XP_LEVEL;
   const nextLevel = XP_LEVELS.find(({ minimumXp }) => minimumXp > xp);
   const fraction = nextLevel ? (xp - level.minimumXp) / (nextLevel.minimumXp - level.minimumXp) : 1;
   return { level, nextLevel, fraction };

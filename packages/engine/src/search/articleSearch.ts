@@ -3,11 +3,11 @@ import MiniSearch from "minisearch";
 import { stemmer } from "stemmer";
 import { splitWords } from "./tokenize.ts";
 
-const MAX_RESULT_COUNT = 5;
-const MIN_PREFIX_LENGTH = 3;
-const MIN_FUZZY_LENGTH = 6;
+const MAXIMUM_RESULT_COUNT = 5;
+const MINIMUM_PREFIX_LENGTH = 3;
+const MINIMUM_FUZZY_LENGTH = 6;
 /** Typo matching is the slow part, and a search for a title is short. */
-const MAX_FUZZY_TERM_COUNT = 8;
+const MAXIMUM_FUZZY_TERM_COUNT = 8;
 
 /** Words in many titles or queries that say nothing about the subject. */
 const GENERIC_WORDS =
@@ -32,8 +32,9 @@ export function buildArticleIndex(articles: readonly Article[]): ArticleIndex {
     processTerm: (word) => (ignoredWords.has(word) ? null : [...new Set([word, stemmer(word)])]),
     searchOptions: {
       prefix: (term, index, terms) =>
-        index === terms.length - 1 && term.length >= MIN_PREFIX_LENGTH,
-      fuzzy: (term, index) => index < MAX_FUZZY_TERM_COUNT && term.length >= MIN_FUZZY_LENGTH && 1,
+        index === terms.length - 1 && term.length >= MINIMUM_PREFIX_LENGTH,
+      fuzzy: (term, index) =>
+        index < MAXIMUM_FUZZY_TERM_COUNT && term.length >= MINIMUM_FUZZY_LENGTH ? 1 : false,
     },
   });
   titles.addAll(articles);
@@ -44,6 +45,6 @@ export function buildArticleIndex(articles: readonly Article[]): ArticleIndex {
 export function searchArticles({ articles, titles }: ArticleIndex, query: string): Article[] {
   return titles
     .search(query)
-    .slice(0, MAX_RESULT_COUNT)
+    .slice(0, MAXIMUM_RESULT_COUNT)
     .flatMap((result) => articles.filter(({ id }) => id === result.id));
 }

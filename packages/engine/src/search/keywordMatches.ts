@@ -4,7 +4,7 @@ import type { Span } from "./phrases.ts";
 import type { Keyword, SymptomIndex } from "./symptomIndex.ts";
 
 /** The most tokens that may lie between a keyword's first phrase and each of its others. */
-const MAX_PHRASE_GAP = 5;
+const MAXIMUM_PHRASE_GAP = 5;
 
 export interface KeywordMatch {
   keyword: Keyword;
@@ -26,7 +26,7 @@ function collectNearbySpans(
   const spans = [anchor];
   for (const name of phraseNames.slice(1)) {
     let nearestSpan: Span | undefined;
-    let nearestGap = MAX_PHRASE_GAP + 1;
+    let nearestGap = MAXIMUM_PHRASE_GAP + 1;
     for (const span of spansByTerm.get(name) ?? []) {
       const gap = measureGap(anchor, span);
       if (gap >= 0 && gap < nearestGap) {

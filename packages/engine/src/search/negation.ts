@@ -25,7 +25,7 @@ const SCOPE_BREAKS = new Set([
   "except",
   "so",
 ]);
-const MAX_LIST_LENGTH = 6;
+const MAXIMUM_LIST_LENGTH = 6;
 
 function hasScopeBreak(token: Token): boolean {
   return token.separators.some((separator) => SCOPE_BREAKS.has(separator));
@@ -43,7 +43,7 @@ function findNegatedIndex(tokens: Token[], negationIndex: number): number | unde
 /** Returns the index of the last item of a list like "pain, itching or pus" that begins at `start`. */
 function findListEnd(tokens: Token[], start: number): number {
   let end = start;
-  for (let index = start + 1; index < start + MAX_LIST_LENGTH; index++) {
+  for (let index = start + 1; index < start + MAXIMUM_LIST_LENGTH; index++) {
     const token = tokens[index];
     if (!token || hasScopeBreak(token)) break;
     // A comma after the "or" begins a new statement.

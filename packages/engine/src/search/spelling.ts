@@ -1,13 +1,15 @@
 import { distance } from "fastest-levenshtein";
 import { getStem, isSearchWord, type Lexicon, listSimilarWords } from "./lexicon.ts";
 
-const MIN_PREFIX_LENGTH = 3;
-const MIN_SWAP_LENGTH = 4;
-const MIN_ONE_TYPO_LENGTH = 5;
-const MIN_INITIAL_TYPO_LENGTH = 6;
-const MIN_TWO_TYPO_LENGTH = 8;
-const MIN_JOINED_WORD_LENGTH = 3;
-const MAX_CORRECTABLE_LENGTH = 24;
+const MINIMUM_PREFIX_LENGTH = 3;
+const MINIMUM_SWAP_LENGTH = 4;
+const MINIMUM_STEM_TYPO_LENGTH = 4;
+const MINIMUM_ONE_TYPO_LENGTH = 5;
+const MINIMUM_DROPPED_LETTER_LENGTH = 7;
+const MINIMUM_INITIAL_TYPO_LENGTH = 6;
+const MINIMUM_TWO_TYPO_LENGTH = 8;
+const MINIMUM_JOINED_WORD_LENGTH = 3;
+const MAXIMUM_CORRECTABLE_LENGTH = 24;
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 
 /** Repairs stretched letters ("itchyyy") and a mistyped "-ing" ("liftng"). */
@@ -20,15 +22,34 @@ function findRepairedWord(lexicon: Lexicon, word: string): string | undefined {
 }
 
 function findShortestCompletion(lexicon: Lexicon, prefix: string): string | undefined {
-  if (prefix.length < MIN_PREFIX_LENGTH) return undefined;
+  if (prefix.length < MINIMUM_PREFIX_LENGTH) return undefined;
   return listSimilarWords(lexicon, prefix)
     .filter((candidate) => candidate.startsWith(prefix))
     .sort((first, second) => first.length - second.length)[0];
 }
 
+/** Returns the keyword word that `root` inflects: "flak" gives "flake", and "chipp" gives "chip". */
+function findBaseWord(lexicon: Lexicon, root: string): string | undefined {
+  const undoubledRoot = root.at(-1) === root.at(-2) ? root.slice(0, -1) : root;
+  return [root, `${root}e`, undoubledRoot].find((word) => lexicon.stemsByWord.has(word));
+}
+
+/** Restores a letter that was dropped before an inflection, as in "floding" or "rinkles". */
+function findDroppedLetterWord(lexicon: Lexicon, word: string): string | undefined {
+  const root = word.replace(/(ing|ed|es|s)$/, "");
+  if (root === word || word.length < MINIMUM_DROPPED_LETTER_LENGTH) return undefined;
+  for (let index = root.length; index >= 0; index--) {
+    for (const letter of ALPHABET) {
+      const baseWord = findBaseWord(lexicon, root.slice(0, index) + letter + root.slice(index));
+      if (baseWord !== undefined) return baseWord;
+    }
+  }
+  return undefined;
+}
+
 /** Levenshtein distance counts two swapped letters as two edits, so swaps are tried directly. */
 function findSwappedWord(lexicon: Lexicon, word: string): string | undefined {
-  if (word.length < MIN_SWAP_LENGTH) return undefined;
+  if (word.length < MINIMUM_SWAP_LENGTH) return undefined;
   for (let index = 0; index < word.length - 1; index++) {
     const swapped =
       word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
@@ -37,15 +58,16 @@ function findSwappedWord(lexicon: Lexicon, word: string): string | undefined {
   return undefined;
 }
 
-function isWithinDistance(first: string, second: string, maxDistance: number): boolean {
+function isWithinDistance(first: string, second: string, maximumDistance: number): boolean {
   return (
-    Math.abs(first.length - second.length) <= maxDistance && distance(first, second) <= maxDistance
+    Math.abs(first.length - second.length) <= maximumDistance &&
+    distance(first, second) <= maximumDistance
   );
 }
 
 /** Compares whole words first, then stems, which covers inflections that no keyword spells out. */
 function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
-  if (word.length < MIN_ONE_TYPO_LENGTH) return undefined;
+  if (word.length < MINIMUM_ONE_TYPO_LENGTH) return undefined;
   const candidates = listSimilarWords(lexicon, word);
   const nearWords = candidates.filter((candidate) => isWithinDistance(word, candidate, 1));
   // A dropped letter is the most common typo, so the longest candidate wins.
@@ -53,12 +75,12 @@ function findOneTypoWord(lexicon: Lexicon, word: string): string | undefined {
     return nearWords.sort((first, second) => second.length - first.length)[0];
 
   const stem = getStem(lexicon, word);
-  if (stem === word || stem.length < MIN_SWAP_LENGTH) return undefined;
+  if (stem === word || stem.length < MINIMUM_STEM_TYPO_LENGTH) return undefined;
   return candidates.find((candidate) => isWithinDistance(stem, getStem(lexicon, candidate), 1));
 }
 
 function findInitialTypoWord(lexicon: Lexicon, word: string): string | undefined {
-  if (word.length < MIN_INITIAL_TYPO_LENGTH) return undefined;
+  if (word.length < MINIMUM_INITIAL_TYPO_LENGTH) return undefined;
   for (const ending of [word.slice(1), word]) {
     const initial = ALPHABET.find((letter) => lexicon.stemsByWord.has(letter + ending));
     if (initial) return initial + ending;
@@ -67,17 +89,17 @@ function findInitialTypoWord(lexicon: Lexicon, word: string): string | undefined
 }
 
 function findTwoTypoWord(lexicon: Lexicon, word: string): string | undefined {
-  if (word.length < MIN_TWO_TYPO_LENGTH) return undefined;
+  if (word.length < MINIMUM_TWO_TYPO_LENGTH) return undefined;
   return listSimilarWords(lexicon, word).find(
     (candidate) =>
-      candidate.length >= MIN_TWO_TYPO_LENGTH - 1 && isWithinDistance(word, candidate, 2),
+      candidate.length >= MINIMUM_TWO_TYPO_LENGTH - 1 && isWithinDistance(word, candidate, 2),
   );
 }
 
 /** Splits words typed without a space, such as "topcoat" or "wontcure". */
 function splitJoinedWords(lexicon: Lexicon, word: string): string[] | undefined {
   const { stemsByWord, replacements, stopWords } = lexicon;
-  for (let index = word.length - MIN_JOINED_WORD_LENGTH; index >= 2; index--) {
+  for (let index = word.length - MINIMUM_JOINED_WORD_LENGTH; index >= 2; index--) {
     const head = word.slice(0, index);
     const isHeadKnown = stemsByWord.has(head) || replacements.has(head) || stopWords.has(head);
     if (isHeadKnown && isSearchWord(lexicon, word.slice(index))) return [head, word.slice(index)];
@@ -90,12 +112,14 @@ function splitJoinedWords(lexicon: Lexicon, word: string): string[] | undefined 
  * `isUnfinished` also allows a completion, for the word that is being typed.
  */
 export function correctSpelling(lexicon: Lexicon, word: string, isUnfinished: boolean): string[] {
-  const isCorrectable = word.length <= MAX_CORRECTABLE_LENGTH && !lexicon.ordinaryWords.has(word);
+  const isCorrectable =
+    word.length <= MAXIMUM_CORRECTABLE_LENGTH && !lexicon.ordinaryWords.has(word);
   if (!isCorrectable || isSearchWord(lexicon, word)) return [word];
 
   const likelyWord =
     (isUnfinished ? findShortestCompletion(lexicon, word) : undefined) ??
     findRepairedWord(lexicon, word) ??
+    findDroppedLetterWord(lexicon, word) ??
     findSwappedWord(lexicon, word) ??
     findOneTypoWord(lexicon, word);
   if (likelyWord !== undefined) return [likelyWord];

@@ -1,4 +1,5 @@
 import type { Symptom } from "@halfmoon/content";
+import { calculateSum } from "../math/statistics.ts";
 import { applyExclusions, type KeywordMatch } from "./keywordMatches.ts";
 import type { Token } from "./tokenize.ts";
 
@@ -33,6 +34,6 @@ export function scoreSymptom(
       weightsByStem.set(stem, Math.max(weight, weightsByStem.get(stem) ?? 0));
     }
   }
-  const score = [...weightsByStem.values()].reduce((sum, weight) => sum + weight, 0);
+  const score = calculateSum([...weightsByStem.values()]);
   return { symptom, score, matchedWordCount: weightsByStem.size, isDescribed };
 }

@@ -7,10 +7,10 @@ import type { SymptomIndex } from "./symptomIndex.ts";
 import { type ScoredSymptom, scoreSymptom } from "./symptomScore.ts";
 import { tokenizeQuery } from "./tokenize.ts";
 
-const MAX_RESULT_COUNT = 3;
+const MAXIMUM_RESULT_COUNT = 3;
 
 /** A result matched only by weak keywords needs this fraction of the best score. */
-const MIN_WEAK_SCORE_FRACTION = 0.15;
+const MINIMUM_WEAK_SCORE_FRACTION = 0.15;
 
 function hasHealthSign({ symptom, isDescribed }: ScoredSymptom): boolean {
   return symptom.isHealthRisk && isDescribed;
@@ -26,7 +26,7 @@ function selectPlausible(candidates: ScoredSymptom[], isOnTopic: boolean): Score
   const isAnyDescribed = candidates.some(({ isDescribed }) => isDescribed);
   return candidates.filter(({ symptom, score, matchedWordCount, isDescribed }) => {
     if (isDescribed) return true;
-    if (score < bestScore * MIN_WEAK_SCORE_FRACTION) return false;
+    if (score < bestScore * MINIMUM_WEAK_SCORE_FRACTION) return false;
     if (!isAnyDescribed) return isOnTopic || matchedWordCount > 1;
     return !symptom.isHealthRisk || matchedWordCount > 1;
   });
@@ -68,6 +68,6 @@ export function searchSymptoms(index: SymptomIndex, query: string): Symptom[] {
     !hasHealthSign(result),
     -result.score,
   ])
-    .slice(0, MAX_RESULT_COUNT)
+    .slice(0, MAXIMUM_RESULT_COUNT)
     .map(({ symptom }) => symptom);
 }

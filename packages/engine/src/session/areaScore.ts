@@ -1,3 +1,5 @@
+import { calculateMean } from "../math/statistics.ts";
+
 /** The number of most recent attempts that make up an area score. */
 export const AREA_SCORE_WINDOW = 10;
 
@@ -7,5 +9,5 @@ const UNPRACTICED_AREA_SCORE = 50;
 export function calculateAreaScore(recentScores: readonly number[]): number {
   const scores = recentScores.slice(0, AREA_SCORE_WINDOW);
   if (scores.length === 0) return UNPRACTICED_AREA_SCORE;
-  return scores.reduce((sum, score) => sum + score, 0) / scores.length;
+  return calculateMean(scores);
 }

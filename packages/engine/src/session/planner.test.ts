@@ -10,7 +10,7 @@ const tasks = AREAS.flatMap((type) =>
 );
 const NO_SCORES = { shape: [], mistake: [], color: [], prep: [] };
 
-function planWith({ recentScores, ...overrides } = {}) {
+function createPlan({ recentScores, ...overrides } = {}) {
   return planSession({
     today: TODAY,
     level: "novice",
@@ -27,12 +27,12 @@ function createRecord({ lastScore = 100, daysAgo = 10, lastSequence = 1 } = {}) 
 }
 
 function getPlannedAreas(overrides) {
-  return planWith(overrides).map(({ type }) => type);
+  return createPlan(overrides).map(({ type }) => type);
 }
 
 /** Shape is the lowest area here, so the plan starts with its best candidate. */
 function getFirstShapeTask(taskRecords) {
-  return planWith({ taskRecords, recentScores: { shape: [45] } })[0].id;
+  return createPlan({ taskRecords, recentScores: { shape: [45] } })[0].id;
 }
 
 describe("size", () => {
@@ -41,14 +41,14 @@ describe("size", () => {
     ["learning", 4],
     ["confident", 4],
   ])("%s gets %d tasks", (level, expectedCount) => {
-    expect(planWith({ level })).toHaveLength(expectedCount);
+    expect(createPlan({ level })).toHaveLength(expectedCount);
   });
 
   test.each([
     [39, 5],
     [40, 3],
   ])("an area score of %d gives %d tasks", (score, expectedCount) => {
-    expect(planWith({ recentScores: { color: [score] } })).toHaveLength(expectedCount);
+    expect(createPlan({ recentScores: { color: [score] } })).toHaveLength(expectedCount);
   });
 });
 
@@ -110,7 +110,7 @@ describe("within an area", () => {
 
 describe("reasons", () => {
   test("the first task names the lowest area's score", () => {
-    expect(planWith({ recentScores: { shape: [45] } })[0].reason).toEqual({
+    expect(createPlan({ recentScores: { shape: [45] } })[0].reason).toEqual({
       kind: "lowestArea",
       score: 45,
     });
@@ -118,7 +118,7 @@ describe("reasons", () => {
 
   test("a missed task names its date", () => {
     const missed = createRecord({ lastScore: 0, daysAgo: 4 });
-    const plan = planWith({
+    const plan = createPlan({
       taskRecords: { prep1: missed, prep2: missed, prep3: missed },
       recentScores: { prep: [49], shape: [45] },
     });
@@ -142,7 +142,7 @@ describe("for any history", () => {
   test("no task is planned twice", () => {
     fc.assert(
       fc.property(anyInput, (input) => {
-        const taskIds = planWith(input).map(({ id }) => id);
+        const taskIds = createPlan(input).map(({ id }) => id);
         return new Set(taskIds).size === taskIds.length;
       }),
       PROPERTY_OPTIONS,
@@ -151,7 +151,7 @@ describe("for any history", () => {
 
   test("the estimate never exceeds 4 minutes", () => {
     fc.assert(
-      fc.property(anyInput, (input) => estimateMinutes(planWith(input)) <= 4),
+      fc.property(anyInput, (input) => estimateMinutes(createPlan(input)) <= 4),
       PROPERTY_OPTIONS,
     );
   });

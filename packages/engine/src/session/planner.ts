@@ -100,7 +100,10 @@ export function planSession(input: PlanInput): PlannedTask[] {
   });
 }
 
-/** Returns the least recently attempted task. Unseen tasks come first, from the idlest area. */
+/**
+ * Returns the least recently attempted task. An unseen task comes first, from the least recently
+ * practiced area.
+ */
 export function pickRefresher(history: TaskHistory): TaskRef | undefined {
   const areas = sortByKeys(AREAS, (area) => [getAreaLastSequence(history, area)]);
   return sortByKeys(history.tasks, ({ type, id }) => [

@@ -35,6 +35,6 @@ test("the last attempt adds the bonus and counts for the session's own date", ()
 test.each([
   ["2026-06-11", false],
   ["2026-06-12", true],
-])("on %s the session of 2026-06-10 has expired: %s", (today, isExpected) => {
-  expect(isSessionExpired("2026-06-10", today)).toBe(isExpected);
+])("on %s the session of 2026-06-10 has expired: %s", (today, expected) => {
+  expect(isSessionExpired("2026-06-10", today)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import type { ShapeParameter, ShapeTask, ShapeValues } from "@halfmoon/content";
+import { calculateMean } from "../math/statistics.ts";
 
 const EXPLANATION_THRESHOLD = 0.3;
 
@@ -32,6 +33,6 @@ export function evaluateShapeParameters(task: ShapeTask, values: ShapeValues): P
 /** Returns the accuracy from 0 to 100 over the parameters in `task.params`. */
 export function calculateShapeAccuracy(task: ShapeTask, values: ShapeValues): number {
   const results = evaluateShapeParameters(task, values);
-  const meanError = results.reduce((sum, { error }) => sum + error, 0) / results.length;
+  const meanError = calculateMean(results.map(({ error }) => error));
   return Math.round(roundOffNoise(100 * (1 - meanError)));
 }

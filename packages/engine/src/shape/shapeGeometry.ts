@@ -1,7 +1,7 @@
 import type { ShapeValues } from "@halfmoon/content";
 import type { NailGeometry } from "../geometry/nailOutline.ts";
 
-/** Drawing units at value 0, and the units added up to value 1. */
+/** Nail units at value 0, and the units added up to value 1. */
 export const SHAPE_RANGES = {
   tipHalfWidth: { minimum: 5, span: 60 },
   length: { minimum: 140, span: 100 },
@@ -19,7 +19,7 @@ export function convertToNailGeometry(values: ShapeValues): NailGeometry {
   };
 }
 
-/** Returns the distance from the cuticle to the apex, in drawing units. */
+/** Returns the distance from the cuticle to the apex, in nail units. */
 export function getApexDistance(values: ShapeValues): number {
   "worklet";
   return SHAPE_RANGES.apexDistance.minimum + values.apexY * SHAPE_RANGES.apexDistance.span;

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "../../test/propertyOptions.ts";
 import { addDays, formatDateKey } from "../calendar/dates.ts";
 import { listWeekDates } from "./weekDates.ts";
 
@@ -11,7 +12,7 @@ test("a Sunday ends its week", () => {
 test("a week contains its date", () => {
   fc.assert(
     fc.property(anyDate, (date) => listWeekDates(date).includes(date)),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -21,6 +22,6 @@ test("a week runs from Monday to Sunday", () => {
       const weekdays = listWeekDates(date).map((weekDate) => formatDateKey(weekDate, "dd"));
       expect(weekdays).toEqual(["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"]);
     }),
-    { seed: 1 },
+    PROPERTY_OPTIONS,
   );
 });

@@ -1,6 +1,10 @@
-/** Returns 0 for an empty list, as do the other functions of this file. */
+export function calculateSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns 0 for an empty list, as do the other means of this file. */
 export function calculateMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+  return calculateSum(values) / Math.max(1, values.length);
 }
 
 export function calculateRootMeanSquare(values: readonly number[]): number {

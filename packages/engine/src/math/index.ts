@@ -1,0 +1,3 @@
+export { clampValue } from "./clampValue.ts";
+export { hashToFraction } from "./hashToFraction.ts";
+export { calculateMean, calculateSum } from "./statistics.ts";
