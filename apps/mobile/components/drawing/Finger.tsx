@@ -2,6 +2,7 @@ import type { SkinTone } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { Defs, Ellipse, Path } from "react-native-svg";
 import { AxisGradient, CenterGradient, useDefinition } from "./gradients";
+import { ROUND_LINE_PROPS } from "./lineProps";
 import { SKIN_PALETTES } from "./skinTones";
 
 const FINGER_OUTLINE =
@@ -42,27 +43,24 @@ export function Finger({ skinTone }: { skinTone: SkinTone }): ReactNode {
       <Ellipse cy={-36} rx={71} ry={76} fill={tint.url} />
       <Path
         d={NAIL_FOLD}
-        fill="none"
+        {...ROUND_LINE_PROPS}
         stroke={edge}
         strokeOpacity={0.55}
         strokeWidth={3}
-        strokeLinecap="round"
       />
       <Path
         d={FOLD_HIGHLIGHT}
-        fill="none"
+        {...ROUND_LINE_PROPS}
         stroke="#ffffff"
         strokeOpacity={0.16}
         strokeWidth={3}
-        strokeLinecap="round"
       />
       <Path
         d={KNUCKLE_LINES}
-        fill="none"
+        {...ROUND_LINE_PROPS}
         stroke={edge}
         strokeOpacity={0.35}
         strokeWidth={1.8}
-        strokeLinecap="round"
       />
     </>
   );

@@ -3,7 +3,8 @@ import type { NailProfile } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Ellipse, Path } from "react-native-svg";
 import { AxisGradient, CenterGradient, type Definition, useDefinition } from "./gradients";
-import { NAIL_EDGE_PROPS, NAIL_SHADOW_PROPS } from "./nailShading";
+import { ROUND_LINE_PROPS } from "./lineProps";
+import { NAIL_EDGE_PROPS, NAIL_SHADOW_PROPS, SHADE_COLOR } from "./nailShading";
 import { SKIN_PALETTES } from "./skinTones";
 
 const FINGER_OUTLINE = [
@@ -15,8 +16,6 @@ const NAIL_FOLD = "M-3 -1C-2 20 15 34 48 34H92C102 34 112 33 121 31";
 const FOLD_HIGHLIGHT = "M-11 3C-8 26 12 41 46 42H86";
 const KNUCKLE_LINES = "M-116 -14Q-121 0 -117 14M-102 -15Q-104 3 -101 21M-88 -13Q-85 -1 -87 11";
 const JOINT_CREASES = "M-96 101Q-93 86 -98 68M-105 102Q-106 92 -110 83";
-
-const LINE_PROPS = { fill: "none", strokeLinecap: "round" } as const;
 
 /**
  * A finger seen from the side, in nail units: the cuticle is at the origin, the fingertip at
@@ -61,17 +60,23 @@ export function SideFinger({ skinTone }: { skinTone: SkinTone }): ReactNode {
       <Path d={FINGER_OUTLINE} fill={skin.url} />
       <Path d={FINGER_OUTLINE} fill={tipShade.url} />
       <Ellipse cx={56} cy={54} rx={72} ry={44} fill={tint.url} />
-      <Path d={NAIL_FOLD} {...LINE_PROPS} stroke={edge} strokeOpacity={0.55} strokeWidth={2.5} />
+      <Path
+        d={NAIL_FOLD}
+        {...ROUND_LINE_PROPS}
+        stroke={edge}
+        strokeOpacity={0.55}
+        strokeWidth={2.5}
+      />
       <Path
         d={FOLD_HIGHLIGHT}
-        {...LINE_PROPS}
+        {...ROUND_LINE_PROPS}
         stroke="#ffffff"
         strokeOpacity={0.12}
         strokeWidth={3}
       />
       <Path
         d={KNUCKLE_LINES + JOINT_CREASES}
-        {...LINE_PROPS}
+        {...ROUND_LINE_PROPS}
         stroke={edge}
         strokeOpacity={0.45}
         strokeWidth={1.8}
@@ -88,8 +93,8 @@ export function ProfileShadeGradient({ definition }: { definition: Definition })
       direction="down"
       stops={[
         [0, "#ffffff", 0.2],
-        [0.45, "#40161a", 0.02],
-        [1, "#40161a", 0.26],
+        [0.45, SHADE_COLOR, 0.02],
+        [1, SHADE_COLOR, 0.26],
       ]}
     />
   );

@@ -51,3 +51,28 @@ export function AxisGradient({
 export function CenterGradient({ definition, stops }: GradientProps): ReactNode {
   return <RadialGradient id={definition.id}>{renderStops(stops)}</RadialGradient>;
 }
+
+type Coordinates = readonly [x: number, y: number];
+
+/** Runs between two points of the drawing, whatever it fills. Place it inside `Defs`. */
+export function SegmentGradient({
+  definition,
+  stops,
+  from: [x1, y1],
+  to: [x2, y2],
+}: GradientProps & { from: Coordinates; to: Coordinates }): ReactNode {
+  return (
+    <LinearGradient id={definition.id} gradientUnits="userSpaceOnUse" {...{ x1, y1, x2, y2 }}>
+      {renderStops(stops)}
+    </LinearGradient>
+  );
+}
+
+/** Spreads from the upper left of the element that it fills. Place it inside `Defs`. */
+export function DomeGradient({ definition, stops }: GradientProps): ReactNode {
+  return (
+    <RadialGradient id={definition.id} cx="38%" cy="34%" fx="38%" fy="34%" r="72%">
+      {renderStops(stops)}
+    </RadialGradient>
+  );
+}

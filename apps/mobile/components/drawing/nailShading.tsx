@@ -2,7 +2,7 @@ import { formatPoint, getHalfWidthAt, type NailGeometry } from "@halfmoon/engine
 import type { ReactNode } from "react";
 import { AxisGradient, type Definition } from "./gradients";
 
-const SHADE_COLOR = "#40161a";
+export const SHADE_COLOR = "#40161a";
 
 export const NAIL_SHADOW_PROPS = {
   fill: "#4a1f17",

@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { Drawing, type ViewBox } from "../Drawing";
 import { Finger } from "../Finger";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
 import { DRILL_NAIL_GEOMETRY } from "./DrillSwatch";
 import { getBrushWidth, Polish } from "./Polish";
-import { buildDotsPath, buildIdealPath, buildStrokesPath, ROUND_LINE_PROPS } from "./strokePath";
+import { buildDotsPath, buildIdealPath, buildStrokesPath } from "./strokePath";
 
 export const DRILL_VIEW_BOX: ViewBox = { x: -76, y: -182, width: 152, height: 194 };
 

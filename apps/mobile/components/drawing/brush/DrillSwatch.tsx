@@ -3,9 +3,10 @@ import type { NailGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { Drawing } from "../Drawing";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
 import { getBrushWidth } from "./Polish";
-import { buildIdealPath, ROUND_LINE_PROPS } from "./strokePath";
+import { buildIdealPath } from "./strokePath";
 
 /** The nail on which every drill's paths are laid out. */
 export const DRILL_NAIL_GEOMETRY: NailGeometry = {

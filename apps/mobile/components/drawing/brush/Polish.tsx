@@ -2,7 +2,7 @@ import type { BrushDrill } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { Path, type PathProps } from "react-native-svg";
 import { darkenColor, lightenColor } from "../design/pigments";
-import { ROUND_LINE_PROPS } from "./strokePath";
+import { ROUND_LINE_PROPS } from "../lineProps";
 
 /** In nail units. */
 export function getBrushWidth({ kind }: BrushDrill): number {

@@ -31,9 +31,3 @@ export function buildDotsPath(dots: readonly Point[]): string {
 export function buildIdealPath({ kind, paths }: BrushDrill): string {
   return paths.map((path) => (kind === "dots" ? path + DOT_COMMAND : path)).join("");
 }
-
-export const ROUND_LINE_PROPS = {
-  fill: "none",
-  strokeLinecap: "round",
-  strokeLinejoin: "round",
-} as const;

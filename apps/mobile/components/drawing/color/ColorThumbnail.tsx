@@ -15,7 +15,7 @@ export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
   const outline = buildNailOutline(getShapeGeometry(round.shape, 210));
   const centerIndex = (round.options.length - 1) / 2;
   return (
-    <Drawing viewBox={VIEW_BOX} style={styles.ground}>
+    <Drawing viewBox={VIEW_BOX} style={styles.background}>
       {round.options.map(({ id, hex, palette }, index) => (
         <Path
           key={id}
@@ -31,5 +31,5 @@ export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ground: { position: "absolute", inset: 0, backgroundColor: NEUTRAL_GROUND },
+  background: { position: "absolute", inset: 0, backgroundColor: NEUTRAL_GROUND },
 });

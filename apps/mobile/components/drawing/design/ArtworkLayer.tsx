@@ -2,20 +2,18 @@ import { getMotifPath } from "@halfmoon/content";
 import { buildPatternPlacements, placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Path } from "react-native-svg";
-import { useDefinition } from "../gradients";
+import { SegmentGradient, useDefinition } from "../gradients";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import type { LayerProps } from "./layerProps";
 import {
   darkenColor,
   getItemColor,
   getReflectionStops,
   lightenColor,
-  SegmentGradient,
-  SHADOW,
+  SHADOW_COLOR,
 } from "./pigments";
 
 type ArtworkProps = LayerProps<"path" | "motif" | "pattern">;
-
-const LINE_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
 
 function buildArtworkPath(layer: ArtworkProps["layer"], nailLength: number): string {
   if (layer.type === "path") return layer.path;
@@ -36,16 +34,16 @@ function RaisedStroke({ path, paint, color, width }: StrokeProps): ReactNode {
     <>
       <Path
         d={path}
-        {...LINE_PROPS}
-        stroke={SHADOW}
+        {...ROUND_LINE_PROPS}
+        stroke={SHADOW_COLOR}
         strokeOpacity={0.24}
         strokeWidth={width * 1.15}
         transform={`translate(${width * 0.2} ${width * 0.26})`}
       />
-      <Path d={path} {...LINE_PROPS} stroke={paint} strokeWidth={width} />
+      <Path d={path} {...ROUND_LINE_PROPS} stroke={paint} strokeWidth={width} />
       <Path
         d={path}
-        {...LINE_PROPS}
+        {...ROUND_LINE_PROPS}
         stroke={lightenColor(color, 0.75)}
         strokeOpacity={0.7}
         strokeWidth={width * 0.34}
@@ -77,7 +75,7 @@ export function ArtworkLayer({ layer, item, nailLength }: ArtworkProps): ReactNo
     return (
       <Path
         d={path}
-        {...LINE_PROPS}
+        {...ROUND_LINE_PROPS}
         stroke={paint}
         strokeOpacity={opacity}
         strokeWidth={strokeWidth}

@@ -23,7 +23,7 @@ interface DesignDrawingProps {
   label?: string;
 }
 
-/** The finished design on three fingers. Fills its parent, which supplies the ground. */
+/** The finished design on three fingers. Fills its parent, which supplies the background. */
 export const DesignDrawing = memo(function DesignDrawing({
   design,
   skinTone,

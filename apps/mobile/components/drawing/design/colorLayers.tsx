@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { Defs, Ellipse } from "react-native-svg";
-import { CenterGradient, useDefinition } from "../gradients";
+import { CenterGradient, SegmentGradient, useDefinition } from "../gradients";
 import { NailFill } from "../Nail";
 import type { LayerProps } from "./layerProps";
-import { darkenColor, getItemColor, SegmentGradient } from "./pigments";
+import { darkenColor, getItemColor } from "./pigments";
 
 export function FadeLayer({ layer, item }: LayerProps<"fade">): ReactNode {
   const color = getItemColor(item);

@@ -1,18 +1,11 @@
 import { getMotifPath } from "@halfmoon/content";
-import { buildScatterPlacements, placeMotif } from "@halfmoon/engine";
+import { buildScatterPlacements, mixColors, placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, G, Path } from "react-native-svg";
-import { useDefinition } from "../gradients";
+import { SegmentGradient, useDefinition } from "../gradients";
 import { NailFill } from "../Nail";
 import type { LayerProps } from "./layerProps";
-import {
-  darkenColor,
-  getItemColor,
-  lightenColor,
-  mixColors,
-  SegmentGradient,
-  WHITE,
-} from "./pigments";
+import { darkenColor, getItemColor, lightenColor, WHITE } from "./pigments";
 
 const MAGNET_FLECK_COUNT = 130;
 

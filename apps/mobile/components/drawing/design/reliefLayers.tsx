@@ -2,11 +2,11 @@ import { getMotifPath, type KitItem, type Placement } from "@halfmoon/content";
 import { placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Path } from "react-native-svg";
-import { type GradientStop, useDefinition } from "../gradients";
+import { DomeGradient, type GradientStop, useDefinition } from "../gradients";
 import type { LayerProps } from "./layerProps";
-import { DomeGradient, darkenColor, getItemColor, lightenColor, SHADOW, WHITE } from "./pigments";
+import { darkenColor, getItemColor, lightenColor, SHADOW_COLOR, WHITE } from "./pigments";
 
-const SHADOW_PROPS = { fill: SHADOW, transform: "translate(1.4 2.2)" };
+const SHADOW_PROPS = { fill: SHADOW_COLOR, transform: "translate(1.4 2.2)" };
 
 function getDomeStops(item: KitItem): GradientStop[] {
   const color = getItemColor(item);

@@ -1,9 +1,10 @@
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
 import { SKIN_PALETTES } from "../skinTones";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("square");
 const BROKEN_EDGE =
@@ -19,7 +20,7 @@ function ChippedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
         <>
           <Path
             d={BROKEN_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#f0959c"
             strokeOpacity={0.55}
             strokeWidth={2.4}
@@ -28,13 +29,19 @@ function ChippedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
           <Path d={BARE_CORNER} fill="#d9a58c" fillOpacity={0.3} />
           <Path
             d={BROKEN_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#7d0d1d"
             strokeOpacity={0.35}
             strokeWidth={1.6}
             transform="translate(-0.4 -0.6)"
           />
-          <Path d={SCUFFS} {...LINE_PROPS} stroke="#b9927c" strokeOpacity={0.5} strokeWidth={0.6} />
+          <Path
+            d={SCUFFS}
+            {...ROUND_LINE_PROPS}
+            stroke="#b9927c"
+            strokeOpacity={0.5}
+            strokeWidth={0.6}
+          />
         </>
       )}
     </Nail>

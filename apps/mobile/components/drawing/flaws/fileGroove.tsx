@@ -2,8 +2,9 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { BareNail } from "../BareNail";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = { ...getShapeGeometry("softSquare", 146), cornerRounding: 0.8 };
 const GROOVE = "M-8 -36C12 -35 32 -40 42 -60C38 -36 16 -28 -8 -36Z";
@@ -32,7 +33,7 @@ function PreppedNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
           ))}
           <Path
             d={BIT_MARKS}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#ffffff"
             strokeOpacity={0.45}
             strokeWidth={0.6}

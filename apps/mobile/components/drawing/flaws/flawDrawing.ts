@@ -17,12 +17,6 @@ export interface FlawDrawing {
   FlawNail: ComponentType<FlawNailProps>;
 }
 
-export const LINE_PROPS = {
-  fill: "none",
-  strokeLinecap: "round",
-  strokeLinejoin: "round",
-} as const;
-
 const TIP_MARGIN = 30;
 const CUTICLE_MARGIN = 32;
 

@@ -2,8 +2,9 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Ellipse, Path } from "react-native-svg";
 import { CenterGradient, useDefinition } from "../gradients";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("oval");
 const COLOR = "#a82a5c";
@@ -37,7 +38,7 @@ function FloodedNail({ hasFlaw }: FlawNailProps): ReactNode {
           <Ellipse rx={34} ry={10} fill={blend.url} transform="translate(33 -16) rotate(-45)" />
           <Path
             d={POOL_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#6d1638"
             strokeOpacity={0.7}
             strokeWidth={1.2}

@@ -1,8 +1,9 @@
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("oval", 172);
 const RAISED_EDGE = "M-49 -39C-46 -12 -26 -1 4 -1";
@@ -27,7 +28,7 @@ function LiftedNail({ hasFlaw }: FlawNailProps): ReactNode {
           <Path d={GAP} fill="#35182d" fillOpacity={0.85} />
           <Path
             d={RAISED_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#fff6fa"
             strokeOpacity={0.55}
             strokeWidth={1}

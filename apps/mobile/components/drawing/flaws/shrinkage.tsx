@@ -1,9 +1,10 @@
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
 import { SKIN_PALETTES } from "../skinTones";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("oval", 178);
 const RECEDED_EDGE =
@@ -20,14 +21,14 @@ function ShrunkenNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
         <>
           <Path
             d={RECEDED_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#17402d"
             strokeOpacity={0.2}
             strokeWidth={12}
           />
           <Path
             d={RECEDED_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#17402d"
             strokeOpacity={0.25}
             strokeWidth={6}
@@ -37,14 +38,14 @@ function ShrunkenNail({ skinTone, hasFlaw }: FlawNailProps): ReactNode {
           <Path d={BARE_RIM} fill="#b9a27e" fillOpacity={0.25} />
           <Path
             d={RECEDED_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#2f6b4f"
             strokeOpacity={0.16}
             strokeWidth={5}
           />
           <Path
             d={RECEDED_EDGE}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#2f6b4f"
             strokeOpacity={0.3}
             strokeWidth={2}

@@ -1,8 +1,9 @@
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("ballerina", 212);
 const CRACK = "M52 -114L43 -116L38 -114L30 -117L24 -116L16 -120L10 -120M30 -117L25 -122";
@@ -18,12 +19,12 @@ function CrackedNail({ hasFlaw }: FlawNailProps): ReactNode {
           <Path d={STRESS_MARK} fill="#ffffff" fillOpacity={0.2} />
           <Path
             d={CRACK}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#fff4ec"
             strokeWidth={1.2}
             transform="translate(0 1.1)"
           />
-          <Path d={CRACK} {...LINE_PROPS} stroke="#63392b" strokeWidth={0.8} />
+          <Path d={CRACK} {...ROUND_LINE_PROPS} stroke="#63392b" strokeWidth={0.8} />
           <Path d={OPEN_END} fill="#4a271c" />
         </>
       )}

@@ -1,8 +1,9 @@
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("almond", 200);
 const FIBER =
@@ -16,7 +17,7 @@ function LintedNail({ hasFlaw }: FlawNailProps): ReactNode {
         <>
           <Path
             d={FIBER}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#c29b35"
             strokeOpacity={0.18}
             strokeWidth={5}
@@ -24,7 +25,7 @@ function LintedNail({ hasFlaw }: FlawNailProps): ReactNode {
           />
           <Path
             d={FIBER}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#fff6d2"
             strokeOpacity={0.4}
             strokeWidth={3}
@@ -32,7 +33,7 @@ function LintedNail({ hasFlaw }: FlawNailProps): ReactNode {
           />
           <Path
             d={FIBER}
-            {...LINE_PROPS}
+            {...ROUND_LINE_PROPS}
             stroke="#5d5670"
             strokeOpacity={0.75}
             strokeWidth={0.55}

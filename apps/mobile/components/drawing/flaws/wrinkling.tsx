@@ -2,8 +2,9 @@ import { formatPoint, getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Ellipse, Path } from "react-native-svg";
 import { CenterGradient, useDefinition } from "../gradients";
+import { ROUND_LINE_PROPS } from "../lineProps";
 import { Nail, NailFill } from "../Nail";
-import { createTopViewDrawing, type FlawNailProps, LINE_PROPS } from "./flawDrawing";
+import { createTopViewDrawing, type FlawNailProps } from "./flawDrawing";
 
 const GEOMETRY = getShapeGeometry("square", 160);
 const PATCH = { x: 15, y: -41, radius: 31 };
@@ -14,7 +15,7 @@ const POINTS_PER_RIDGE = 32;
 function buildRidgePath(): string {
   const size = 2 * PATCH.radius;
   return Array.from({ length: RIDGE_COUNT }, (_, row) => {
-    const points = Array.from({ length: POINTS_PER_RIDGE }, (__, column) => {
+    const points = Array.from({ length: POINTS_PER_RIDGE }, (_, column) => {
       const x = (size * column) / (POINTS_PER_RIDGE - 1);
       const wave = 2.8 * Math.sin(x / 6.5 + row * 0.4) + 1.1 * Math.sin(x / 2.6 + row * 1.1);
       const y = (size * row) / (RIDGE_COUNT - 1) + wave;
@@ -57,12 +58,12 @@ function Wrinkles(): ReactNode {
       <Ellipse cx={PATCH.x} cy={PATCH.y} rx={PATCH.radius} ry={PATCH.radius} fill={haze.url} />
       <Path
         d={ridgePath}
-        {...LINE_PROPS}
+        {...ROUND_LINE_PROPS}
         stroke={trough.url}
         strokeWidth={2.2}
         transform="translate(0.3 1.6)"
       />
-      <Path d={ridgePath} {...LINE_PROPS} stroke={crest.url} strokeWidth={1.3} />
+      <Path d={ridgePath} {...ROUND_LINE_PROPS} stroke={crest.url} strokeWidth={1.3} />
     </>
   );
 }

@@ -109,7 +109,7 @@ const ARTWORKS: Record<ArticleCategory, ComponentType> = {
   firstClients: ClientsArtwork,
 };
 
-/** Decorative. Fills its parent, which supplies the ground. */
+/** Decorative. Fills its parent, which supplies the background. */
 export function CategoryPicture({ category }: { category: ArticleCategory }): ReactNode {
   const Artwork = ARTWORKS[category];
   return (
