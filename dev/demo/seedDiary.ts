@@ -9,6 +9,8 @@ const PHOTO_HEIGHT = 1200;
 const MILLISECONDS_PER_HOUR = 3_600_000;
 const HOURS_BETWEEN_ENTRIES = 25;
 
+/** The oldest entries are saved one by one, so that the diary badges get their dates. */
+const BADGE_ENTRY_COUNT = 10;
 const NOTES = [
   "Thinner coats this time, and nothing ran into the side walls. Next time I’ll cap the edges.",
   "My left hand is finally catching up.",
@@ -60,7 +62,11 @@ export async function seedDiary(services: Services, entryCount: number): Promise
   );
   await files.delete(files.getUri("cache"));
   await repository.write(async (tables) => {
+    const oldestEntries = entries.splice(-BADGE_ENTRY_COUNT).reverse();
+    for (const entry of oldestEntries) {
+      await tables.diary.saveEntry(entry);
+      await awardBadges(tables, entry.createdAt);
+    }
     await Promise.all(entries.map((entry) => tables.diary.saveEntry(entry)));
-    await awardBadges(tables, now.toISOString());
   });
 }

@@ -6,13 +6,13 @@ import {
   type ThemePreference,
   toDateKey,
 } from "@halfmoon/engine";
-import { awardBadges } from "@/state/badges";
 import { saveOnboarding } from "@/state/profile";
 import { type Database, runInTransaction } from "@/storage/database";
 import { migrateDatabase } from "@/storage/migrate";
 import { MIGRATIONS } from "@/storage/schema";
 import { createTables } from "@/storage/tables";
 import { generateHistory } from "./generateHistory";
+import { listEarnedBadges } from "./listEarnedBadges";
 import type { DemoProfile } from "./profiles";
 
 const DEMO_KIT_ITEM_IDS = [
@@ -56,7 +56,8 @@ export async function seedHistory(
   const { sessions, attempts } = generateHistory(demoProfile, today);
   await runInTransaction(database, async () => {
     const level = sessions.length > 0 ? "learning" : "novice";
-    await saveOnboarding(tables, { level, goals: ["shapes", "color"] }, now);
+    const onboardedAt = new Date(attempts[0]?.createdAt ?? now);
+    await saveOnboarding(tables, { level, goals: ["shapes", "color"] }, onboardedAt);
     await tables.profile.save({ ...(await tables.profile.get()), theme });
     if (sessions.length === 0) return;
 
@@ -88,12 +89,13 @@ export async function seedHistory(
     );
     await tables.ownedKit.setTicked(DEMO_KIT_ITEM_IDS, true);
     const taskXp = attempts.reduce((sum, { score }) => sum + calculateTaskXp(score), 0);
-    const yesterday = addDays(today, -1);
     await tables.progress.save({
       xp: taskXp + sessions.length * SESSION_BONUS_XP,
       streak: sessions.length,
-      lastActiveDate: yesterday,
+      lastActiveDate: addDays(today, -1),
     });
-    await awardBadges(tables, new Date(`${yesterday}T20:00:00`).toISOString());
+    for (const badge of listEarnedBadges({ sessions, attempts })) {
+      await tables.progress.insertBadge(badge);
+    }
   });
 }

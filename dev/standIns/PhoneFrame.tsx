@@ -8,12 +8,15 @@ const CONTROL_PANEL_MINIMUM_WINDOW_WIDTH = 760;
 const NOTCHED_PHONE_MINIMUM_HEIGHT = 800;
 const NOTCHED_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const HOME_BUTTON_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
+/** Chromium draws a focus ring inside a text field, and a phone does not. */
+const TEXT_FIELD_CSS = "input:not([type=checkbox]), textarea { outline: none; }";
 
 /** A phone-width column with a phone's safe areas. A wide window also gets the control panel. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
   const { width, height } = useWindowDimensions();
   return (
     <View style={styles.window}>
+      <style>{TEXT_FIELD_CSS}</style>
       <View style={styles.phone}>
         <SafeAreaInsetsContext
           value={height >= NOTCHED_PHONE_MINIMUM_HEIGHT ? NOTCHED_INSETS : HOME_BUTTON_INSETS}
