@@ -13,7 +13,7 @@ export interface ReminderScheduler {
 }
 
 export interface TimePickerProps {
-  /** Keep it constant while mounted: Android resets its dial whenever the value changes. */
+  /** Keep it constant while mounted. */
   initialTime: TimeOfDay;
   onChange: (time: TimeOfDay) => void;
 }
