@@ -1,6 +1,7 @@
 import { type Database, runInTransaction } from "./database";
 import { migrateDatabase } from "./migrate";
 import { MIGRATIONS } from "./schema";
+import { createSerialQueue } from "./serialQueue";
 import { createTables, type Tables } from "./tables";
 
 export type TableOperation<Result> = (tables: Tables) => Promise<Result>;
@@ -19,7 +20,7 @@ export interface Repository {
 
 export function createRepository(openDatabase: () => Promise<Database>): Repository {
   let connection: Database | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   async function runConnected<Result>(
     operation: (database: Database) => Promise<Result>,
@@ -39,16 +40,18 @@ export function createRepository(openDatabase: () => Promise<Database>): Reposit
     }
   }
 
-  function enqueue<Result>(operation: (database: Database) => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(() => runConnected(operation));
-    queueTail = Promise.allSettled([result]);
-    return result;
+  function enqueueOperation<Result>(
+    operation: (database: Database) => Promise<Result>,
+  ): Promise<Result> {
+    return runSerially(() => runConnected(operation));
   }
 
   return {
-    read: (operation) => enqueue((database) => operation(createTables(database))),
+    read: (operation) => enqueueOperation((database) => operation(createTables(database))),
     write: (operation) =>
-      enqueue((database) => runInTransaction(database, () => operation(createTables(database)))),
-    compact: () => enqueue((database) => database.execAsync("VACUUM")),
+      enqueueOperation((database) =>
+        runInTransaction(database, () => operation(createTables(database))),
+      ),
+    compact: () => enqueueOperation((database) => database.execAsync("VACUUM")),
   };
 }

@@ -1,5 +1,5 @@
+import { createSerialQueue, type SerialQueue } from "@/storage/serialQueue";
 import type { FileSystem } from "./fileSystem";
-import { createSerialQueue, type SerialQueue } from "./serialQueue";
 
 /** Matches the name of a stored photo: a lowercase UUID and `.jpg`, without a path. */
 export const PHOTO_FILE_NAME_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\.jpg$/;

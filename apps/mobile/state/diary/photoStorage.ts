@@ -6,8 +6,8 @@ import {
   PHOTO_FILE_NAME_PATTERN,
   runWithPhotoLock,
 } from "@/services/photos/photoFiles";
-import { createSerialQueue } from "@/services/photos/serialQueue";
 import type { Services } from "@/services/services";
+import { createSerialQueue } from "@/storage/serialQueue";
 import { PhotoError } from "./failures";
 
 const PHOTO_MAXIMUM_EDGE = 1600;
