@@ -52,7 +52,7 @@ export function useDiaryEditor(storedDraft: DiaryDraft, requestedDesignId?: stri
         // A closing editor keeps its data, so that it does not go blank while it slides away.
         predicate: ({ queryKey }) => queryKey[1] !== "editor" || isPhotoAction(action),
       });
-      if (action.kind === "save") await invalidateScopes(queryClient, ["badges"]);
+      if (!isPhotoAction(action)) await invalidateScopes(queryClient, ["badges"]);
     },
   });
 

@@ -1,4 +1,5 @@
 import { designs } from "@halfmoon/content";
+import { router } from "expo-router";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { AppState, DeviceEventEmitter, ScrollView } from "react-native";
 import { getPhotoUri } from "@/services/photos/photoFiles";
@@ -240,6 +241,16 @@ describe("the list", () => {
     await pressControl("Delete");
     expect(screen.getByText("Start your portfolio")).toBeOnTheScreen();
     expect(await listStoredPhotos(services)).toEqual([]);
+  });
+
+  test("deleting it lowers the progress toward the Portfolio badge", async () => {
+    const entry = await createEntry(services);
+    await renderApp(services, "/progress");
+    await act(async () => router.navigate(`/diary/${entry.id}`));
+    await pressControl("Edit");
+    await pressControl("Delete entry");
+    await pressControl("Delete");
+    expect(screen.getByRole("button", { name: /^Portfolio, 0/ })).toBeOnTheScreen();
   });
 
   test("orphan files are swept on leaving the app, not at launch", async () => {
