@@ -30,7 +30,7 @@ export function DiaryScreen(): ReactNode {
     <Button
       icon={hasDraft ? "create-outline" : "camera-outline"}
       label={hasDraft ? "Continue draft" : "New entry"}
-      onPress={() => router.push("/diary/edit")}
+      onPress={() => router.navigate("/diary/edit")}
     />
   );
 

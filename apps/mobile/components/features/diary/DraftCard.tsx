@@ -33,7 +33,7 @@ export function DraftCard({ draft }: { draft: DiaryDraft }): ReactNode {
         title="Your draft"
         subtitle={problem ? NEXT_STEPS[problem] : "Ready to save"}
         leading={picture}
-        onPress={() => router.push("/diary/edit")}
+        onPress={() => router.navigate("/diary/edit")}
       />
     </Card>
   );

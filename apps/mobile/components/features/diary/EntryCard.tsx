@@ -34,7 +34,7 @@ export const EntryCard = memo(function EntryCard({
   return (
     <TouchableCard
       label={[title, date, note, ...photoLabels].filter(Boolean).join(", ")}
-      onPress={() => router.push(`/diary/${entry.id}`)}
+      onPress={() => router.navigate(`/diary/${entry.id}`)}
       style={[styles.card, style]}
     >
       <View style={styles.caption}>

@@ -16,14 +16,14 @@ export function DataCard(): ReactNode {
         title="Save a backup"
         subtitle="Everything in one file"
         leading={<IconTile icon="share-outline" tone="success" />}
-        onPress={() => router.push("/save-backup")}
+        onPress={() => router.navigate("/save-backup")}
       />
       <Divider />
       <ListRow
         title="Restore a backup"
         subtitle="From a file you saved"
         leading={<IconTile icon="download-outline" tone="info" />}
-        onPress={() => router.push("/restore-backup")}
+        onPress={() => router.navigate("/restore-backup")}
       />
       <Divider />
       <ListRow

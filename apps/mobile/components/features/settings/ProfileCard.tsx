@@ -34,7 +34,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
         title="Redo onboarding"
         subtitle="Your history stays"
         leading={<IconTile icon="refresh-outline" tone="secondaryAccent" />}
-        onPress={() => router.push("/redo-onboarding")}
+        onPress={() => router.navigate("/redo-onboarding")}
       />
     </Card>
   );

@@ -1,6 +1,7 @@
 import { formatDateKey, toDateKey } from "@halfmoon/engine";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { goBack } from "@/components/layout/goBack";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Button } from "@/components/ui/Button";
@@ -8,8 +9,10 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { Tile } from "@/components/ui/Tile";
+import { useServices } from "@/services/services";
 import { type CheckedBackup, usePickBackup, useRestoreBackup } from "@/state/backup";
 import { usePreferenceStore } from "@/state/preferences";
+import type { RowCounts } from "@/storage/tables/snapshot";
 import { BackupContents } from "./BackupContents";
 import { BackupHeading, FailureHeading } from "./BackupHeading";
 import { BackupProgress } from "./BackupProgress";
@@ -25,6 +28,32 @@ const STEPS = [
   { title: "Confirm", subtitle: "Nothing changes until you do" },
 ];
 
+interface CompletionProps {
+  backupDate: string;
+  rowCounts: RowCounts;
+}
+
+function Completion({ backupDate, rowCounts }: CompletionProps): ReactNode {
+  const { interceptHardwareBack } = useServices();
+  // A restore from onboarding removes the screen under this one, so Back would close the app.
+  useEffect(() => interceptHardwareBack(goBack), [interceptHardwareBack]);
+
+  return (
+    <Screen
+      header={<StackHeader title={SCREEN_TITLE} />}
+      footer={<Button label="Go to Home" onPress={() => router.dismissTo("/")} />}
+    >
+      <BackupHeading
+        icon="checkmark-circle-outline"
+        tone="success"
+        title="Backup restored"
+        message={`Everything is as it was on ${backupDate}.`}
+      />
+      <BackupContents rowCounts={rowCounts} />
+    </Screen>
+  );
+}
+
 interface ConfirmationProps {
   backup: CheckedBackup;
   onChooseAnother: () => void;
@@ -36,22 +65,7 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
   const { createdAt, rowCounts } = backup.manifest;
   const backupDate = formatDateKey(toDateKey(new Date(createdAt)), DATE_TEMPLATE);
 
-  if (restoreBackup.isSuccess) {
-    return (
-      <Screen
-        header={<StackHeader title={SCREEN_TITLE} />}
-        footer={<Button label="Go to Home" onPress={() => router.dismissTo("/")} />}
-      >
-        <BackupHeading
-          icon="checkmark-circle-outline"
-          tone="success"
-          title="Backup restored"
-          message={`Everything is as it was on ${backupDate}.`}
-        />
-        <BackupContents rowCounts={rowCounts} />
-      </Screen>
-    );
-  }
+  if (restoreBackup.isSuccess) return <Completion backupDate={backupDate} rowCounts={rowCounts} />;
 
   const footer = restoreBackup.isPending ? (
     <BackupProgress label="Restoring" fraction={restoreBackup.progress ?? 0} />

@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
                   title="About Halfmoon"
                   subtitle="Safety and privacy"
                   leading={<IconTile icon="information-circle-outline" tone="secondaryAccent" />}
-                  onPress={() => router.push("/about")}
+                  onPress={() => router.navigate("/about")}
                 />
               </Card>
             </>

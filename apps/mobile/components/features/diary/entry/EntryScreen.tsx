@@ -28,7 +28,7 @@ export function EntryScreen({ entry, draft }: { entry: DiaryEntry; draft: DiaryD
 
   function openEditor(): void {
     setShareFailure(null);
-    router.push(`/diary/edit?entryId=${entry.id}`);
+    router.navigate(`/diary/edit?entryId=${entry.id}`);
   }
 
   function startSharing(): void {
@@ -81,7 +81,7 @@ export function EntryScreen({ entry, draft }: { entry: DiaryEntry; draft: DiaryD
               <DesignRow
                 design={design}
                 subtitle="See the steps"
-                onPress={() => router.push(`/design/${design.id}`)}
+                onPress={() => router.navigate(`/design/${design.id}`)}
               />
             </Card>
           )}
