@@ -68,7 +68,7 @@ function BestScores({ records }: { records: TaskRecords }): ReactNode {
             : "Paint a drill to see your best scores"
         }
         leading={<IconTile icon="brush-outline" tone="warning" />}
-        onPress={() => router.push("/brush")}
+        onPress={() => router.navigate("/brush")}
       />
       {hasAttempts && (
         <View style={styles.table}>

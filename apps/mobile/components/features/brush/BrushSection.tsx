@@ -21,7 +21,7 @@ export function BrushSection(): ReactNode {
             tone="warning"
             completeCount={countCompleteDrills(records)}
             totalCount={brushDrills.length}
-            onPress={() => router.push("/brush")}
+            onPress={() => router.navigate("/brush")}
           />
         )}
       </QueryContent>

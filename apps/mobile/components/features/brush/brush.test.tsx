@@ -95,7 +95,7 @@ test("the list shows the new best score after going back", async () => {
 test("Progress shows the best score of each stage", async () => {
   await openCenterLine();
   await submitStroke(EXACT_LINE);
-  await act(async () => router.push("/progress"));
+  await act(async () => router.navigate("/progress"));
   await flushUpdates();
   expect(
     screen.getByLabelText("Center line, Trace best 100%, Dots not tried, Freehand not tried"),

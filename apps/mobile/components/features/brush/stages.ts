@@ -24,5 +24,5 @@ export function getStagePrompt(drill: BrushDrill, stage: BrushStage): string {
 }
 
 export function openDrill(drillId: string, stage: BrushStage = "trace"): void {
-  router.push(`/brush/${drillId}?stage=${stage}`);
+  router.navigate(`/brush/${drillId}?stage=${stage}`);
 }

@@ -27,7 +27,7 @@ export const DesignCard = memo(function DesignCard({
   return (
     <Touchable
       label={[design.name, ...facts, missingText].filter(Boolean).join(", ")}
-      onPress={() => router.push(`/design/${design.id}`)}
+      onPress={() => router.navigate(`/design/${design.id}`)}
       style={style}
     >
       <DesignPicture design={design} style={styles.picture} />

@@ -19,7 +19,7 @@ export function DesignScreen({ design }: { design: Design }): ReactNode {
         <Button
           label="Log practice"
           icon="camera-outline"
-          onPress={() => router.push(`/diary/edit?designId=${design.id}`)}
+          onPress={() => router.navigate(`/diary/edit?designId=${design.id}`)}
         />
       }
     >

@@ -24,7 +24,7 @@ import { NextItemRow } from "./NextItemRow";
 const SAMPLE_ITEM_IDS = ["cherry", "lamp", "liner-brush"];
 
 function openKit(): void {
-  router.push("/kit");
+  router.navigate("/kit");
 }
 
 function EmptyKitState(): ReactNode {
@@ -59,7 +59,10 @@ function ClosestDesignState({
       picture={<DesignPicture design={design} style={styles.closestPicture} />}
       title="A few items to go"
       message={`Your closest design is ${design.name}. It needs ${missingCount} more items.`}
-      action={{ label: "See what it needs", onPress: () => router.push(`/design/${design.id}`) }}
+      action={{
+        label: "See what it needs",
+        onPress: () => router.navigate(`/design/${design.id}`),
+      }}
     />
   );
 }

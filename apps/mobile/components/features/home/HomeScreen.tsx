@@ -27,11 +27,11 @@ export function HomeScreen(): ReactNode {
   });
   const actions = (
     <>
-      <IconButton icon="images-outline" label="Diary" onPress={() => router.push("/diary")} />
+      <IconButton icon="images-outline" label="Diary" onPress={() => router.navigate("/diary")} />
       <IconButton
         icon="settings-outline"
         label="Settings"
-        onPress={() => router.push("/settings")}
+        onPress={() => router.navigate("/settings")}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function LevelCard({ progress }: { progress: Progress }): ReactNode {
   return (
     <TouchableCard
       label={`Progress: ${streak}-day streak, ${level.name}, ${progress.xp} XP`}
-      onPress={() => router.push("/progress")}
+      onPress={() => router.navigate("/progress")}
       style={styles.card}
     >
       <View style={styles.streak}>

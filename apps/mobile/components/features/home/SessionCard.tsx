@@ -76,7 +76,7 @@ function RefresherRow(): ReactNode {
         leading={<AreaTile typedTask={typedTask} />}
         title={getTaskHeadline(typedTask)}
         subtitle="Optional refresher"
-        onPress={() => router.push(`/task/${typedTask.task.id}`)}
+        onPress={() => router.navigate(`/task/${typedTask.task.id}`)}
       />
     </>
   );
@@ -102,7 +102,7 @@ export function SessionCard({ details }: { details: SessionDetails }): ReactNode
       <Button
         variant={isDone ? "secondary" : "primary"}
         label={BUTTON_LABELS[status]}
-        onPress={() => router.push("/session")}
+        onPress={() => router.navigate("/session")}
       />
     </Card>
   );

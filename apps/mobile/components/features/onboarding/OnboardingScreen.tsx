@@ -79,7 +79,7 @@ export function OnboardingScreen({ initialAnswers, onLeave }: OnboardingScreenPr
         {!onLeave && (
           <TextButton
             label="Changing phones? Restore a backup"
-            onPress={() => router.push("/restore-backup")}
+            onPress={() => router.navigate("/restore-backup")}
           />
         )}
       </Screen>

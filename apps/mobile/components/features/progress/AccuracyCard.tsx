@@ -43,7 +43,7 @@ function PracticeLink({ area, shapeError }: PracticeLinkProps): ReactNode {
         leading={<IconTile icon="locate-outline" tone={tone} />}
         title={describeShapeError(shapeError)}
         subtitle={`${shapeError.count} times lately. Practice it.`}
-        onPress={() => router.push(`/task/${shapeError.taskId}`)}
+        onPress={() => router.navigate(`/task/${shapeError.taskId}`)}
       />
     );
   }
@@ -52,7 +52,7 @@ function PracticeLink({ area, shapeError }: PracticeLinkProps): ReactNode {
       leading={<IconTile icon={icon} tone={tone} />}
       title={`Practice: ${name}`}
       subtitle={description}
-      onPress={() => router.push(`/trainer/${area}`)}
+      onPress={() => router.navigate(`/trainer/${area}`)}
     />
   );
 }

@@ -39,7 +39,7 @@ function SelfCheckRow({ item, isTicked, setTicked }: SelfCheckRowProps): ReactNo
         <Touchable
           role="link"
           label={`Tip: ${article.title}`}
-          onPress={() => router.push(`/article/${article.id}`)}
+          onPress={() => router.navigate(`/article/${article.id}`)}
           style={styles.tipLink}
         >
           <Icon name="bulb-outline" size={20} color="accent" />

@@ -205,7 +205,26 @@ test("an entry opens above another entry instead of replacing it", async () => {
   expect(screen).toHavePathname(`/diary/${firstEntry.id}`);
 });
 
+test("Back retraces an article, a task and the same article again", async () => {
+  const articlePath = `/article/${COLOR_ROUND.articleId}`;
+  await renderApp(services, articlePath);
+  await openPath(`/task/${COLOR_ROUND.id}`);
+  await openPath(articlePath);
+  await pressSystemBack();
+  expect(screen).toHavePathname(`/task/${COLOR_ROUND.id}`);
+  await pressSystemBack();
+  expect(screen).toHavePathname(articlePath);
+});
+
+test("an article opens above another article instead of replacing it", async () => {
+  await renderApp(services, `/article/${articles[0].id}`);
+  await openPath(`/article/${articles[1].id}`);
+  await pressSystemBack();
+  expect(screen).toHavePathname(`/article/${articles[0].id}`);
+});
+
 test.each([
+  ["/", "Start"],
   ["/diary", "New entry"],
   ["/diary", /before, after$/],
   ["/settings", /^Restore a backup/],

@@ -17,7 +17,7 @@ export function ArticleLink({ articleId }: { articleId: string }): ReactNode {
     <Touchable
       role="link"
       label={label}
-      onPress={() => router.push(`/article/${article.id}`)}
+      onPress={() => router.navigate(`/article/${article.id}`)}
       style={styles.link}
     >
       <Icon name="bulb-outline" size={20} />

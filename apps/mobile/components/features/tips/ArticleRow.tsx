@@ -13,7 +13,7 @@ export function ArticleRow({ article }: { article: Article }): ReactNode {
       title={article.title}
       subtitle={article.isSafety ? `${name} · Safety` : name}
       leading={<IconTile icon={icon} tone={tone} />}
-      onPress={() => router.push(`/article/${article.id}`)}
+      onPress={() => router.navigate(`/article/${article.id}`)}
     />
   );
 }

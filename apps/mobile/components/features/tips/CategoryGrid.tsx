@@ -18,7 +18,7 @@ function CategoryCard({ category }: { category: ArticleCategory }): ReactNode {
   return (
     <TouchableCard
       label={`${name}, ${countText}`}
-      onPress={() => router.push(`/category/${category}`)}
+      onPress={() => router.navigate(`/category/${category}`)}
       style={styles.card}
     >
       <View style={[styles.picture, { backgroundColor: colors[`${tone}Tint`] }]}>

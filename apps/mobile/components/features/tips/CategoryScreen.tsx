@@ -28,7 +28,7 @@ export function CategoryScreen({ category }: { category: ArticleCategory }): Rea
               title={title}
               subtitle={summary}
               leading={<PracticeThumbnail practice={practice} />}
-              onPress={() => router.push(`/article/${id}`)}
+              onPress={() => router.navigate(`/article/${id}`)}
             />
           </Fragment>
         ))}

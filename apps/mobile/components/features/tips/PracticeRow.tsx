@@ -44,7 +44,7 @@ export function PracticeRow({ practice }: PracticeProps): ReactNode {
     <ListRow
       {...description}
       leading={<PracticeThumbnail practice={practice} />}
-      onPress={() => router.push(`/${practice.type}/${practice.id}`)}
+      onPress={() => router.navigate(`/${practice.type}/${practice.id}`)}
     />
   );
 }

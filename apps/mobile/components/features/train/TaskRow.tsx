@@ -44,7 +44,7 @@ export const TaskRow = memo(function TaskRow({ typedTask, bestScore }: TaskRowPr
       subtitle={subtitle}
       label={`${title}, ${subtitle}${isComplete ? ", complete" : ""}`}
       trailing={isComplete ? <Icon name="checkmark-circle" size={24} color="success" /> : undefined}
-      onPress={() => router.push(`/task/${id}`)}
+      onPress={() => router.navigate(`/task/${id}`)}
     />
   );
 });

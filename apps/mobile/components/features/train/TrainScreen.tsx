@@ -21,7 +21,7 @@ export function TrainScreen(): ReactNode {
               {...AREA_PRESENTATIONS[type]}
               completeCount={countCompleteTasks(getTasksOfType(type), taskRecords)}
               totalCount={getTasksOfType(type).length}
-              onPress={() => router.push(`/trainer/${type}`)}
+              onPress={() => router.navigate(`/trainer/${type}`)}
             />
           ))
         }
