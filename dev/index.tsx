@@ -4,6 +4,9 @@ import { App } from "@/App";
 import { loadDemoProfile } from "./demo/loadDemoProfile";
 import { DEMO_PROFILES } from "./demo/profiles";
 import { createPreviewServices } from "./previewServices";
+import { listenForFontScaleChanges } from "./standIns/fontScale";
+
+listenForFontScaleChanges();
 
 const services = createPreviewServices();
 const url = new URL(location.href);

@@ -74,7 +74,7 @@ test("a diary of 2,000 entries mounts a few cards and loads more on scrolling", 
   page,
 }) => {
   await openApp(page, "/diary", { profile: "tenYears" });
-  await expect(page.getByText("2000 entries")).toBeVisible();
+  await expect(page.getByText("2,000 entries")).toBeVisible();
   const list = page.getByTestId("diary-list");
   const firstPageHeight = 24 * 300;
 

@@ -1,4 +1,3 @@
-import type { Design } from "@halfmoon/content";
 import type { DiaryEntry } from "@halfmoon/engine";
 import { getPhotoDirectoryUri, getPhotoUri } from "@/services/photos/photoFiles";
 import type { Services } from "@/services/services";
@@ -26,32 +25,34 @@ export async function seedDiary(services: Services, entryCount: number): Promise
   await files.delete(files.getUri("cache"));
   if (entryCount === 0) return;
 
-  const sampleDesigns = getSampleDesigns();
-  const getSampleUri = (design: Design | null): string =>
-    files.getUri("cache", design?.id ?? "bare");
-  for (const design of [null, ...sampleDesigns]) {
-    await files.write(getSampleUri(design), await drawSamplePhoto(design, PHOTO_HEIGHT));
+  const barePhoto = await drawSamplePhoto(null, PHOTO_HEIGHT);
+  const samples: { designId: string; photo: Uint8Array }[] = [];
+  for (const design of getSampleDesigns()) {
+    samples.push({ designId: design.id, photo: await drawSamplePhoto(design, PHOTO_HEIGHT) });
   }
 
-  async function copySample(design: Design | null): Promise<string> {
+  async function storePhoto(bytes: Uint8Array): Promise<string> {
     const fileName = `${createId()}.jpg`;
-    await files.copyFile(getSampleUri(design), getPhotoUri(files, fileName));
+    await files.write(getPhotoUri(files, fileName), bytes);
     return fileName;
   }
 
   const now = clock.getNow();
   async function createEntry(index: number): Promise<DiaryEntry> {
-    const design = sampleDesigns[index % sampleDesigns.length] ?? null;
+    const sample = samples[index % samples.length];
     const age = (index + 1) * HOURS_BETWEEN_ENTRIES * MILLISECONDS_PER_HOUR;
     const createdAt = new Date(now.getTime() - age).toISOString();
-    const [beforeUri, afterUri] = await Promise.all([copySample(null), copySample(design)]);
+    const [beforeUri, afterUri] = await Promise.all([
+      storePhoto(barePhoto),
+      storePhoto(sample?.photo ?? barePhoto),
+    ]);
     const note = NOTES[index % NOTES.length] ?? "";
     return {
       id: createId(),
       beforeUri,
       afterUri,
       note,
-      designId: design?.id ?? null,
+      designId: sample?.designId ?? null,
       createdAt,
       updatedAt: createdAt,
     };
@@ -60,7 +61,6 @@ export async function seedDiary(services: Services, entryCount: number): Promise
   const entries = await Promise.all(
     Array.from({ length: entryCount }, (_, index) => createEntry(index)),
   );
-  await files.delete(files.getUri("cache"));
   await repository.write(async (tables) => {
     const oldestEntries = entries.splice(-BADGE_ENTRY_COUNT).reverse();
     for (const entry of oldestEntries) {

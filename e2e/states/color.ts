@@ -1,11 +1,6 @@
-import type { Page } from "@playwright/test";
 import { setSwitch } from "../support/preview";
 import type { ScreenState } from "../support/screenStates";
-
-async function chooseOption(page: Page, label: string): Promise<void> {
-  await page.getByRole("button", { name: new RegExp(`^${label}`) }).click();
-  await page.getByTestId("result-panel").waitFor();
-}
+import { chooseOption } from "../support/tasks";
 
 function createAnsweredState(name: string, roundId: string, label: string): ScreenState {
   return { name, path: `/task/${roundId}`, prepare: (page) => chooseOption(page, label) };

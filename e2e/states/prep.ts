@@ -1,11 +1,5 @@
-import type { Page } from "@playwright/test";
-import { pressButton } from "../support/preview";
 import type { ScreenState } from "../support/screenStates";
-
-async function chooseOption(page: Page, label: string) {
-  await pressButton(page, label);
-  await page.getByTestId("result-panel").waitFor();
-}
+import { chooseOption } from "../support/tasks";
 
 export const prepStates: ScreenState[] = [
   { name: "prep-question", path: "/task/prep-thumb-in-lamp" },

@@ -1,11 +1,26 @@
 import type { Page } from "@playwright/test";
+import { waitForAnimations } from "./screenStates.ts";
+
+/** Makes `useWindowDimensions` report `fontScale`, through dev/standIns/fontScale.ts. */
+async function setFontScale(page: Page, fontScale: number) {
+  await page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent("fontscalechange", { detail })),
+    fontScale,
+  );
+  const size = page.viewportSize();
+  for (const height of [size.height + 1, size.height]) {
+    await page.setViewportSize({ ...size, height });
+    await waitForAnimations(page);
+  }
+}
 
 /**
  * Scales all text to 200% as a phone does. A browser ignores the system font scale, so this reads
  * `allowFontScaling` and `maxFontSizeMultiplier` from each text element's React props.
  */
-export function enlargeText(page: Page) {
-  return page.evaluate(() => {
+export async function enlargeText(page: Page) {
+  await setFontScale(page, 2);
+  await page.evaluate(() => {
     function getMultiplier(element) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"));
       for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {

@@ -2,7 +2,7 @@ import type { MistakeTask } from "@halfmoon/content";
 import type { Point } from "@halfmoon/engine";
 import type { Page } from "@playwright/test";
 
-/** Taps `point`, in drawing units. The browser's SVG matrix locates it, not the app's own mapping. */
+/** Taps `point`, in nail units. The browser's SVG matrix locates it, not the app's own mapping. */
 export async function tapDrawingPoint(page: Page, point: Point) {
   const drawing = page.getByTestId("mistake-drawing");
   // Hovering waits until the drawing has stopped moving and receives pointer events.

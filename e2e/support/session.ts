@@ -1,10 +1,9 @@
-import { getTasksOfType } from "@halfmoon/content";
+import { allTasks } from "@halfmoon/content";
 import type { Page } from "@playwright/test";
 import { pressButton } from "./preview.ts";
-import { answerTask, leaveResult } from "./tasks.ts";
+import { answerTask, leaveResult, openShapeEditor } from "./tasks.ts";
 
-/** The first session of a novice whose only goal is Shapes. */
-const FIRST_SESSION_TASKS = ["shape", "prep", "mistake"].map((type) => getTasksOfType(type)[0]);
+const FIRST_SESSION_TASK_COUNT = 3;
 
 export async function completeOnboarding(page: Page) {
   await pressButton(page, "Continue");
@@ -12,10 +11,22 @@ export async function completeOnboarding(page: Page) {
   await pressButton(page, "Build my starter set");
 }
 
-export async function playFirstSession(page: Page, taskCount = FIRST_SESSION_TASKS.length) {
+async function findTaskOnScreen(page: Page) {
+  await page.getByRole("button", { name: "Close", exact: true }).waitFor();
+  if (await page.getByRole("button", { name: "Try it" }).isVisible()) await openShapeEditor(page);
+  const heading = await page.getByRole("heading").textContent();
+  const screenText = await page.locator("body").innerText();
+  // Mistake tasks share one heading, so their prompt identifies them.
+  return allTasks.find(({ type, task }) =>
+    type === "mistake" ? screenText.includes(task.prompt) : task.title === heading,
+  );
+}
+
+/** Starts the session from Home and answers its first `taskCount` tasks, whichever they are. */
+export async function playFirstSession(page: Page, taskCount = FIRST_SESSION_TASK_COUNT) {
   await pressButton(page, "Start");
-  for (const typedTask of FIRST_SESSION_TASKS.slice(0, taskCount)) {
-    await answerTask(page, typedTask);
+  for (let index = 0; index < taskCount; index++) {
+    await answerTask(page, await findTaskOnScreen(page));
     await leaveResult(page);
   }
 }

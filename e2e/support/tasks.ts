@@ -41,6 +41,11 @@ export function getOptionButton(page: Page, label: string) {
   );
 }
 
+export async function chooseOption(page: Page, label: string) {
+  await getOptionButton(page, label).click();
+  await page.getByTestId("result-panel").waitFor();
+}
+
 /** Answers the task on screen correctly, with real drags and taps, and waits for its result. */
 export async function answerTask(page: Page, { type, task }: TypedTask) {
   if (type === "shape") {

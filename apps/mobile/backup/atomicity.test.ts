@@ -1,14 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { sweepOrphanPhotos } from "@/state/diary/photoStorage";
-import {
-  createBackupBytes,
-  createProgressOptions,
-  createSeededServices,
-  pickBytes,
-  readAllPhotos,
-  readAllRows,
-  restoreBytes,
-} from "@/test/userData";
+import { createBackupBytes, createProgressOptions, pickBytes, restoreBytes } from "@/test/backup";
+import { createSeededServices, readAllPhotos, readAllRows } from "@/test/userData";
 import { restoreBackup } from ".";
 
 const FILE_METHODS = ["stat", "read", "write", "append", "move", "getAvailableBytes"];
@@ -26,13 +19,13 @@ function injectFailures({ files, database }, shouldFail) {
   let callCount = 0;
   const spyOnMethod = (target, name) => {
     const original = target[name];
-    return jest.spyOn(target, name).mockImplementation(async (...parameters) => {
+    jest.spyOn(target, name).mockImplementation(async (...parameters) => {
       if (shouldFail(callCount++)) throw new Error("Injected failure.");
       return original(...parameters);
     });
   };
-  FILE_METHODS.map((name) => spyOnMethod(files, name));
-  DATABASE_METHODS.map((name) => spyOnMethod(database, name));
+  for (const name of FILE_METHODS) spyOnMethod(files, name);
+  for (const name of DATABASE_METHODS) spyOnMethod(database, name);
   return () => callCount;
 }
 

@@ -2,15 +2,10 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { getPhotoUri } from "@/services/photos/photoFiles";
+import { checkBytes, restoreBytes } from "@/test/backup";
 import { createTestDatabase } from "@/test/testDatabase";
 import { createTestServices } from "@/test/testServices";
-import {
-  checkBytes,
-  createPhotoBytes,
-  getSamplePhotoName,
-  restoreBytes,
-  SAMPLE_NOTE,
-} from "@/test/userData";
+import { createPhotoBytes, getSamplePhotoName, SAMPLE_NOTE } from "@/test/userData";
 
 const FIXTURE_DIRECTORY = join(__dirname, "../test/fixtures");
 

@@ -8,10 +8,10 @@ export const FORMAT_VERSION = 1;
 export const MANIFEST_PATH = "manifest.json";
 export const PHOTO_PATH_PREFIX = "photos/";
 
-const MEGABYTE = 1024 * 1024;
-const MAXIMUM_PHOTO_COUNT = 10_000;
-const MAXIMUM_PHOTO_SIZE = 20 * MEGABYTE;
-const MAXIMUM_RECORDS_SIZE = 50 * MEGABYTE;
+export const MEGABYTE = 1024 * 1024;
+export const MAXIMUM_PHOTO_COUNT = 10_000;
+export const MAXIMUM_PHOTO_SIZE = 20 * MEGABYTE;
+export const MAXIMUM_RECORDS_SIZE = 50 * MEGABYTE;
 
 export function getRecordsPath(tableName: UserTableName): string {
   return `records/${tableName}.jsonl`;

@@ -1,13 +1,9 @@
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { checkBytes, createBackupBytes } from "@/test/backup";
 import { createTestServices } from "@/test/testServices";
-import {
-  checkBytes,
-  createBackupBytes,
-  createPhotoBytes,
-  createSeededServices,
-  getSamplePhotoName,
-} from "@/test/userData";
+import { createPhotoBytes, createSeededServices, getSamplePhotoName } from "@/test/userData";
+import { PROPERTY_OPTIONS } from "../../../packages/engine/test/propertyOptions";
 import { BackupError } from "./BackupError";
 
 const MEGABYTE = 1024 * 1024;
@@ -150,7 +146,7 @@ test("refuses a file that is cut off anywhere", async () => {
     fc.asyncProperty(fc.nat(validBytes.length - 1), async (length) => {
       expect(await findProblem(validBytes.subarray(0, length))).not.toBeNull();
     }),
-    { seed: 1, numRuns: 40 },
+    { ...PROPERTY_OPTIONS, numRuns: 40 },
   );
 });
 
@@ -160,6 +156,6 @@ test("rejects only with a BackupError whichever directory byte is corrupt", asyn
       const bytes = invertByte(validBytes.length - distanceFromEnd);
       await expect(findProblem(bytes)).resolves.toBeDefined();
     }),
-    { seed: 1, numRuns: 100 },
+    { ...PROPERTY_OPTIONS, numRuns: 100 },
   );
 });

@@ -3,17 +3,16 @@ import { strToU8, unzipSync, zipSync } from "fflate";
 import { getPhotoUri } from "@/services/photos/photoFiles";
 import { eraseUserData } from "@/state/erase";
 import { USER_TABLE_NAMES } from "@/storage/tables/snapshot";
+import { createBackupBytes, createProgressOptions, restoreBytes } from "@/test/backup";
 import { createTestServices } from "@/test/testServices";
 import {
-  createBackupBytes,
   createPhotoBytes,
-  createProgressOptions,
   createSeededServices,
   getSamplePhotoName,
   readAllPhotos,
   readAllRows,
-  restoreBytes,
 } from "@/test/userData";
+import { PROPERTY_OPTIONS } from "../../../packages/engine/test/propertyOptions";
 import { writeBackup } from ".";
 
 async function readAllData(services) {
@@ -52,7 +51,7 @@ test("keeps any note unchanged", async () => {
       const target = await restoreOnNewPhone(await createBackupBytes(source));
       expect(readAllRows(target).diary_entries[0].note).toBe(note);
     }),
-    { seed: 1, numRuns: 10 },
+    { ...PROPERTY_OPTIONS, numRuns: 10 },
   );
 });
 

@@ -1,6 +1,7 @@
-import { findTask } from "@halfmoon/content";
+import { findTask, SKIN_TONES } from "@halfmoon/content";
 import {
   type Answer,
+  AREAS,
   type AttemptType,
   EXPERIENCE_LEVELS,
   GOALS,
@@ -14,8 +15,6 @@ import { z } from "zod/v3";
 import { PHOTO_FILE_NAME_PATTERN } from "@/services/photos/photoFiles";
 import type { StoredRow, UserTableName } from "@/storage/tables/snapshot";
 import { BackupError } from "./BackupError";
-
-const TASK_TYPES = ["shape", "mistake", "color", "prep"] as const;
 
 const ANSWER_KINDS: Record<AttemptType, Answer["kind"]> = {
   shape: "shape",
@@ -74,7 +73,7 @@ const answerSchema: z.ZodType<Answer> = z.discriminatedUnion("kind", [
 
 const plannedTaskSchema: z.ZodType<PlannedTask> = z
   .object({
-    type: z.enum(TASK_TYPES),
+    type: z.enum(AREAS),
     id: idSchema,
     reason: z.discriminatedUnion("kind", [
       z.object({ kind: z.literal("unseen") }),
@@ -90,7 +89,7 @@ const ROW_SCHEMAS: Record<UserTableName, z.ZodType<StoredRow>> = {
     level: z.enum(EXPERIENCE_LEVELS),
     goals: createJsonColumnSchema(z.array(z.enum(GOALS)).min(1)),
     theme: z.enum(THEME_PREFERENCES),
-    skin_tone: z.nullable(z.enum(["fair", "light", "tan", "brown", "deep"])),
+    skin_tone: z.nullable(z.enum(SKIN_TONES)),
     reminder_on: z.number().int().gte(0).lte(1),
     reminder_time: z.string().regex(TIME_OF_DAY_PATTERN),
     created_at: instantSchema,
@@ -113,7 +112,7 @@ const ROW_SCHEMAS: Record<UserTableName, z.ZodType<StoredRow>> = {
     .strictObject({
       sequence: z.number().int().safe().gte(1),
       id: idSchema,
-      task_type: z.enum([...TASK_TYPES, "brush"]),
+      task_type: z.enum([...AREAS, "brush"]),
       task_id: idSchema,
       score: scoreSchema,
       answer: z.string(),

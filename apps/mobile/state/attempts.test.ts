@@ -1,11 +1,13 @@
+import { findTask } from "@halfmoon/content";
 import { createOnboardedServices } from "@/test/renderApp";
 import { TEST_TODAY } from "@/test/testServices";
 import { recordAttempt } from "./attempts";
 import { ensureSession } from "./session";
 import { readTaskRecords } from "./taskRecords";
 
-async function createPlannedSession() {
+async function createPlannedSession(storedSession = undefined) {
   const { repository } = await createOnboardedServices();
+  if (storedSession) await repository.write((tables) => tables.sessions.save(storedSession));
   const session = await repository.write((tables) => ensureSession(tables, TEST_TODAY, "session"));
   const attempts = session.taskRefs.map(({ type, id }) => ({
     id: `attempt-${id}`,
@@ -73,4 +75,17 @@ test("a task record holds the best and the last score", async () => {
     bestScore: 100,
     lastScore: 30,
   });
+});
+
+test("a session whose task was removed by an update can be finished", async () => {
+  const { attempts, submitAttempt, readSession } = await createPlannedSession({
+    id: "session",
+    date: TEST_TODAY,
+    taskRefs: [{ type: "color", id: "color-removed", reason: { kind: "unseen" } }],
+    status: "pending",
+    completedAt: null,
+  });
+  expect(findTask(attempts[0].taskId)).toBeDefined();
+  await submitAttempt(attempts[0], TEST_TODAY);
+  expect((await readSession()).status).toBe("done");
 });

@@ -10,6 +10,7 @@ import type { UseMutationResult } from "@tanstack/react-query";
 import type { Tables } from "@/storage/tables";
 import { awardBadges } from "./badges";
 import { useRepositoryMutation } from "./repositoryHooks";
+import { findSession } from "./session";
 import { announceBadges } from "./toasts";
 
 export interface AttemptSubmission {
@@ -29,7 +30,7 @@ export async function recordAttempt(
   if (await tables.attempts.findById(submission.attempt.id)) return [];
 
   const session = submission.sessionDate
-    ? await tables.sessions.findByDate(submission.sessionDate)
+    ? await findSession(tables, submission.sessionDate)
     : undefined;
   const attempt = { ...submission.attempt, sessionId: session?.id ?? null };
   const progress = addAttemptXp(await tables.progress.get(), attempt);

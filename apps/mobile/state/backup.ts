@@ -17,7 +17,7 @@ export interface CheckedBackup {
   manifest: Manifest;
 }
 
-type Operation<Result, Input = void> = UseMutationResult<Result, Error, Input> & {
+type ProgressMutation<Result, Input = void> = UseMutationResult<Result, Error, Input> & {
   /** From 0 to 1, or `null` while no work is being measured. */
   progress: number | null;
 };
@@ -28,9 +28,9 @@ function loadBackupModule(): typeof import("@/backup") {
 }
 
 /** A mutation that reports progress. Its signal aborts on the next call and on unmount. */
-function useOperation<Result, Input = void>(
+function useProgressMutation<Result, Input = void>(
   runOperation: (options: ProgressOptions, input: Input) => Promise<Result>,
-): Operation<Result, Input> {
+): ProgressMutation<Result, Input> {
   const [progress, setProgress] = useState<number | null>(null);
   const controller = useRef<AbortController>(null);
   useEffect(() => () => controller.current?.abort(), []);
@@ -56,9 +56,9 @@ export function useRowCounts(): UseQueryResult<RowCounts> {
   });
 }
 
-export function useSaveBackup(): Operation<void> {
+export function useSaveBackup(): ProgressMutation<void> {
   const services = useServices();
-  return useOperation(async (options) => {
+  return useProgressMutation(async (options) => {
     const { writeBackup } = loadBackupModule();
     const fileUri = await writeBackup(services, options);
     options.onProgress(1);
@@ -67,9 +67,9 @@ export function useSaveBackup(): Operation<void> {
 }
 
 /** Opens the file picker and checks the picked file. The data is `null` after a cancelled picker. */
-export function usePickBackup(): Operation<CheckedBackup | null> {
+export function usePickBackup(): ProgressMutation<CheckedBackup | null> {
   const { filePicker, files } = useServices();
-  return useOperation(async (options) => {
+  return useProgressMutation(async (options) => {
     const fileUri = await filePicker.pickFile();
     if (fileUri === null) return null;
     // The signal aborts on the next pick and on unmount, after which the file is not needed.
@@ -90,12 +90,12 @@ async function requestReminderPermission({
   if (reminderOn) await reminderScheduler.requestPermission();
 }
 
-export function useRestoreBackup(): Operation<void, CheckedBackup> {
+export function useRestoreBackup(): ProgressMutation<void, CheckedBackup> {
   const services = useServices();
   const resetAppState = useResetAppState();
-  return useOperation(async (options, { fileUri }) => {
+  return useProgressMutation(async (options, { fileUri }) => {
     const { restoreBackup } = loadBackupModule();
-    // Should the sweep fail, the one at the next launch deletes the same files.
+    // If this sweep fails, the one in `DiaryEffects` deletes the same files.
     await restoreBackup(services, fileUri, options).finally(() =>
       Promise.allSettled([sweepOrphanPhotos(services)]),
     );

@@ -1,13 +1,9 @@
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { createBackupBytes } from "@/test/backup";
 import { createTestDatabase } from "@/test/testDatabase";
-import {
-  createBackupBytes,
-  createSeededServices,
-  readAllPhotos,
-  readAllRows,
-} from "@/test/userData";
+import { createSeededServices, readAllPhotos, readAllRows } from "@/test/userData";
 import { eraseUserData } from "./erase";
 
 test("deletes every row", async () => {

@@ -3,7 +3,7 @@ import type { FileSystem } from "@/services/photos/fileSystem";
 import { getPhotoDirectoryUri, runWithPhotoLock } from "@/services/photos/photoFiles";
 import { type Services, useServices } from "@/services/services";
 import { useReconcileReminder, useReminderPermissionStore } from "./reminder";
-import { showToast, useToastStore } from "./toasts";
+import { clearToasts, showToast } from "./toasts";
 
 /** Pickers and the image manipulator leave copies of photos anywhere in the cache. */
 async function clearCacheDirectory(files: FileSystem): Promise<void> {
@@ -33,7 +33,7 @@ export function useResetAppState(): () => Promise<void> {
   const queryClient = useQueryClient();
   const { mutate: reconcileReminder } = useReconcileReminder();
   return () => {
-    useToastStore.setState(useToastStore.getInitialState());
+    clearToasts();
     useReminderPermissionStore.setState(useReminderPermissionStore.getInitialState());
     reconcileReminder();
     return queryClient.resetQueries();

@@ -6,7 +6,7 @@ import type { Tables } from "@/storage/tables";
 import { useRepositoryMutation, useRepositoryQuery } from "./repositoryHooks";
 import { showSaveError } from "./toasts";
 
-export type OnboardingAnswers = Pick<Profile, "level" | "goals">;
+export type OnboardingChoices = Pick<Profile, "level" | "goals">;
 
 const DEFAULT_SETTINGS = {
   theme: "light",
@@ -36,7 +36,7 @@ export function useUpdateProfile(): UseMutationResult<void, Error, Partial<Profi
 /** Replaces level, goals and starter set, and keeps the rest of an existing profile. */
 export async function saveOnboarding(
   tables: Tables,
-  answers: OnboardingAnswers,
+  answers: OnboardingChoices,
   now: Date,
 ): Promise<void> {
   const profile = (await tables.profile.find()) ?? {
@@ -47,10 +47,10 @@ export async function saveOnboarding(
   await tables.starterItems.replace(buildStarterSet(answers, designs, articles));
 }
 
-export function useSaveOnboarding(): UseMutationResult<void, Error, OnboardingAnswers> {
+export function useSaveOnboarding(): UseMutationResult<void, Error, OnboardingChoices> {
   const { clock } = useServices();
   return useRepositoryMutation({
-    write: (tables, answers: OnboardingAnswers) => saveOnboarding(tables, answers, clock.getNow()),
+    write: (tables, answers: OnboardingChoices) => saveOnboarding(tables, answers, clock.getNow()),
     invalidatedScopes: ["profile", "starterSet"],
   });
 }

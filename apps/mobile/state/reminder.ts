@@ -12,8 +12,8 @@ type ReminderSettings = Pick<Profile, "reminderOn" | "reminderTime">;
 /** Mutations that share a scope run one at a time. */
 const MUTATION_SCOPE = { id: "reminder" };
 
-/** `isRefused` is true from a refusal or revocation until permission is granted. */
-export const useReminderPermissionStore = create(() => ({ isRefused: false }));
+/** `isDenied` is true from a refusal or revocation until permission is granted. */
+export const useReminderPermissionStore = create(() => ({ isDenied: false }));
 
 function applySchedule(
   scheduler: ReminderScheduler,
@@ -40,9 +40,9 @@ async function changeReminder(
   changes: Partial<ReminderSettings>,
 ): Promise<void> {
   if (changes.reminderOn) {
-    const isRefused = !(await reminderScheduler.requestPermission());
-    useReminderPermissionStore.setState({ isRefused });
-    if (isRefused) return;
+    const isDenied = !(await reminderScheduler.requestPermission());
+    useReminderPermissionStore.setState({ isDenied });
+    if (isDenied) return;
   }
   await repository.write((tables) => saveReminder(tables, reminderScheduler, changes));
 }
@@ -50,7 +50,7 @@ async function changeReminder(
 /** Returns whether it turned the stored setting off because permission is missing. */
 async function reconcileReminder({ repository, reminderScheduler }: Services): Promise<boolean> {
   const hasPermission = await reminderScheduler.hasPermission();
-  if (hasPermission) useReminderPermissionStore.setState({ isRefused: false });
+  if (hasPermission) useReminderPermissionStore.setState({ isDenied: false });
 
   const profile = await repository.read((tables) => tables.profile.find());
   if (hasPermission || !profile?.reminderOn) {
@@ -61,7 +61,7 @@ async function reconcileReminder({ repository, reminderScheduler }: Services): P
   await repository.write((tables) =>
     saveReminder(tables, reminderScheduler, { reminderOn: false }),
   );
-  useReminderPermissionStore.setState({ isRefused: true });
+  useReminderPermissionStore.setState({ isDenied: true });
   return true;
 }
 

@@ -4,6 +4,7 @@ import {
   type Attempt,
   type DateKey,
   planSession,
+  replaceRemovedTasks,
   type Session,
 } from "@halfmoon/engine";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
@@ -23,13 +24,20 @@ async function readRecentScores(tables: Tables, area: TaskType): Promise<number[
   return attempts.map(({ score }) => score);
 }
 
+/** The stored plan can name a task that an app update has since removed. */
+export async function findSession(tables: Tables, date: DateKey): Promise<Session | undefined> {
+  const session = await tables.sessions.findByDate(date);
+  if (!session) return undefined;
+  return replaceRemovedTasks(session, await tables.attempts.listBySession(session.id), allTaskRefs);
+}
+
 /** Returns the stored session of `date`, planning and storing it first if there is none. */
 export async function ensureSession(
   tables: Tables,
   date: DateKey,
   newSessionId: string,
 ): Promise<Session> {
-  const storedSession = await tables.sessions.findByDate(date);
+  const storedSession = await findSession(tables, date);
   if (storedSession) return storedSession;
 
   const { level, goals } = await tables.profile.get();
@@ -63,7 +71,7 @@ async function loadSessionDetails(
 ): Promise<SessionDetails> {
   // Reading first keeps a stored session available while writes fail.
   const session =
-    (await repository.read((tables) => tables.sessions.findByDate(date))) ??
+    (await repository.read((tables) => findSession(tables, date))) ??
     (await repository.write((tables) => ensureSession(tables, date, createId())));
 
   return repository.read(async (tables) => {

@@ -18,10 +18,12 @@ interface TickChange<Key> {
   isTicked: boolean;
 }
 
+export type SetTicked<Key> = (change: TickChange<Key>) => void;
+
 export interface Ticks<Key> {
   query: UseQueryResult<Key[]>;
   /** Keeps its identity across renders. */
-  setTicked: (change: TickChange<Key>) => void;
+  setTicked: SetTicked<Key>;
 }
 
 function applyTickChange<Key>(tickedKeys: Key[], { keys, isTicked }: TickChange<Key>): Key[] {

@@ -1,4 +1,3 @@
-import { checkBackup, restoreBackup, writeBackup } from "@/backup";
 import { getPhotoDirectoryUri, getPhotoUri } from "@/services/photos/photoFiles";
 import { saveOnboarding } from "@/state/profile";
 import { ensureSession } from "@/state/session";
@@ -15,10 +14,6 @@ const ANSWERS = {
   prep: { kind: "choice", optionId: "b" },
   brush: { kind: "strokes" },
 };
-
-export function createProgressOptions() {
-  return { signal: new AbortController().signal, onProgress: () => {} };
-}
 
 export function getSamplePhotoName(index) {
   return `aaaaaaaa-0000-4000-8000-${String(index).padStart(12, "0")}.jpg`;
@@ -115,21 +110,4 @@ export async function readAllPhotos({ files }) {
     photos[fileName] = Buffer.from(bytes).toString("base64");
   }
   return photos;
-}
-
-export async function createBackupBytes(services) {
-  return services.files.read(await writeBackup(services, createProgressOptions()));
-}
-
-export async function pickBytes(services, bytes) {
-  services.offerFile(bytes);
-  return services.filePicker.pickFile();
-}
-
-export async function checkBytes(services, bytes) {
-  return checkBackup(services.files, await pickBytes(services, bytes), createProgressOptions());
-}
-
-export async function restoreBytes(services, bytes) {
-  return restoreBackup(services, await pickBytes(services, bytes), createProgressOptions());
 }

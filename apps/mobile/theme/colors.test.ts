@@ -2,10 +2,10 @@ import { wcagContrast } from "culori";
 import { darkColors, lightColors } from "./colors";
 
 const TONES = ["accent", "success", "error", "warning", "info", "secondaryAccent"];
-const GROUNDS = ["background", "surface", "surfaceMuted"];
-const TEXT_ON_GROUND = [
+const BACKGROUNDS = ["background", "surface", "surfaceMuted"];
+const TEXT_ON_BACKGROUND = [
   ...[...TONES, "textPrimary", "textSecondary"].flatMap((text) =>
-    GROUNDS.map((ground) => [text, ground]),
+    BACKGROUNDS.map((background) => [text, background]),
   ),
   ...TONES.flatMap((tone) =>
     [tone, "textPrimary", "textSecondary"].map((text) => [text, `${tone}Tint`]),
@@ -15,8 +15,10 @@ const TEXT_ON_GROUND = [
 test.each([
   ["light", lightColors],
   ["dark", darkColors],
-])("%s text keeps a contrast of 4.5 on every ground", (_scheme, colors) => {
+])("%s text keeps a contrast of 4.5 on every background", (_scheme, colors) => {
   expect(
-    TEXT_ON_GROUND.filter(([text, ground]) => wcagContrast(colors[text], colors[ground]) < 4.5),
+    TEXT_ON_BACKGROUND.filter(
+      ([text, background]) => wcagContrast(colors[text], colors[background]) < 4.5,
+    ),
   ).toEqual([]);
 });

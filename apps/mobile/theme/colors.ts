@@ -1,4 +1,4 @@
-/** Semantic hues. Each has a text color and a `…Tint` ground on which that text stays readable. */
+/** Semantic hues. Each has a text color and a `…Tint` background on which that text stays readable. */
 export type Tone = "accent" | "success" | "error" | "warning" | "info" | "secondaryAccent";
 
 export type ThemeColors = Record<
@@ -57,5 +57,5 @@ export const darkColors: ThemeColors = {
   secondaryAccentTint: "#302848",
 };
 
-/** The ground of color rounds in both themes, because a ground shifts perceived color. */
-export const NEUTRAL_GROUND = "#f0f0f0";
+/** The background of color rounds in both themes, because a background shifts perceived color. */
+export const NEUTRAL_BACKGROUND = "#f0f0f0";

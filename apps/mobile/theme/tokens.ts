@@ -4,6 +4,8 @@ export const radius = { control: 12, card: 16, canvas: 24, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, button: 52 } as const;
 
+export const shadows = { raised: "0 6px 20px rgba(40, 24, 20, 0.16)" } as const;
+
 /** Milliseconds. */
 export const durations = { fast: 150, regular: 220, slow: 300 } as const;
 

@@ -84,15 +84,6 @@ export function createFileSystemStandIn({
 
     append,
 
-    async copyFile(sourceUri, destinationUri) {
-      assertFreeSpace();
-      const index = await table.getIndex();
-      const destinationPath = toPath(destinationUri);
-      if (index.has(destinationPath)) throw new Error(`EEXIST: ${destinationUri} already exists.`);
-      index.set(destinationPath, getChunks(index, toPath(sourceUri)));
-      await table.saveIndex();
-    },
-
     async move(sourceUri, destinationUri) {
       const index = await table.getIndex();
       const sourcePath = toPath(sourceUri);

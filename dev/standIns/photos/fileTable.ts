@@ -9,7 +9,7 @@ export interface Chunk {
   size: number;
 }
 
-/** The chunks of each file, by path. Copies share their chunks, which makes copying cheap. */
+/** The chunks of each file, by path. Files can share chunks. */
 export type FileIndex = Map<string, Chunk[]>;
 
 const INDEX_KEY = "index";
@@ -17,6 +17,7 @@ const INDEX_KEY = "index";
 /** The content of the file system stand-in, kept in `store`. */
 export class FileTable {
   private index: Promise<FileIndex> | undefined;
+  private chunksByBytes = new WeakMap<Uint8Array, Promise<Chunk>>();
   private scheduledSave: Promise<unknown> | undefined;
 
   constructor(private readonly store: KeyValueStore) {}
@@ -37,7 +38,14 @@ export class FileTable {
     await this.scheduledSave;
   }
 
-  async writeChunk(bytes: Uint8Array): Promise<Chunk> {
+  /** Stores one `bytes` array once, so that a demo profile's thousands of photos take little space. */
+  writeChunk(bytes: Uint8Array): Promise<Chunk> {
+    const chunk = this.chunksByBytes.get(bytes) ?? this.storeChunk(bytes);
+    this.chunksByBytes.set(bytes, chunk);
+    return chunk;
+  }
+
+  private async storeChunk(bytes: Uint8Array): Promise<Chunk> {
     const key = `chunk-${Math.random().toString(36).slice(2)}`;
     await this.store.set(key, new Uint8Array(bytes));
     return { key, size: bytes.length };
@@ -65,6 +73,7 @@ export class FileTable {
     const unusedKeys = new Set(
       paths.flatMap((path) => index.get(path) ?? []).map(({ key }) => key),
     );
+    this.chunksByBytes = new WeakMap();
     for (const path of paths) index.delete(path);
     for (const { key } of [...index.values()].flat()) unusedKeys.delete(key);
     await this.saveIndex();

@@ -6,5 +6,6 @@ export * from "./prepCases.ts";
 export * from "./progress.ts";
 export type { ChoiceOption, ChoiceTask, NailShape, SkinTone } from "./schemas/common.ts";
 export * from "./shapeTasks.ts";
+export * from "./skinTones.ts";
 export * from "./tasks.ts";
 export * from "./tips.ts";

@@ -17,6 +17,7 @@ export * from "./rewards/xp.ts";
 export * from "./search/index.ts";
 export * from "./session/areaScore.ts";
 export * from "./session/planner.ts";
+export * from "./session/removedTasks.ts";
 export * from "./session/sessionProgress.ts";
 export * from "./shape/shapeAccuracy.ts";
 export * from "./shape/shapeGeometry.ts";

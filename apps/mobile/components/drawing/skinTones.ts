@@ -64,5 +64,3 @@ export const SKIN_PALETTES: Record<SkinTone, SkinPalette> = {
     freeEdge: "#f1e2cf",
   },
 };
-
-export const SKIN_TONES = Object.keys(SKIN_PALETTES) as SkinTone[];

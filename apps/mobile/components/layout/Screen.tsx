@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
@@ -8,8 +8,11 @@ interface ScreenProps {
   header?: ReactNode;
   /** Actions pinned above the home bar. */
   footer?: ReactNode;
-  /** `fixed` adds no scrolling or padding, for a screen that brings its own list or canvas. */
-  body?: "scrolling" | "fixed";
+  /**
+   * `fixed` adds no scrolling or padding, for a screen that brings its own list or canvas. `list`
+   * does the same and extends under the home bar, for a list styled with `useListContentStyle`.
+   */
+  body?: "scrolling" | "fixed" | "list";
   /** The tab bar already clears the home bar. */
   isTab?: boolean;
   children: ReactNode;
@@ -26,6 +29,11 @@ export const screenStyles = StyleSheet.create({
   },
 });
 
+/** Content padding of a list that scrolls under the home bar. */
+export function useListContentStyle(): ViewStyle {
+  return { ...screenStyles.content, paddingBottom: useSafeAreaInsets().bottom + spacing.xl };
+}
+
 export function Screen({
   header,
   footer,
@@ -35,14 +43,15 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  const listContentStyle = useListContentStyle();
+  const isUnderHomeBar = body !== "fixed" && !footer && !isTab;
+  const paddingBottom = isTab || isUnderHomeBar ? 0 : insets.bottom;
   return (
-    <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       {header}
       {body === "scrolling" ? (
         <ScrollView
-          contentContainerStyle={screenStyles.content}
+          contentContainerStyle={isUnderHomeBar ? listContentStyle : screenStyles.content}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           tabIndex={0}

@@ -17,7 +17,13 @@ export function StackHeader({ title, action }: StackHeaderProps): ReactNode {
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text variant="bodyStrong" role="heading" align="center" numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         )}

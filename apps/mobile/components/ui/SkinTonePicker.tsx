@@ -1,7 +1,7 @@
-import type { SkinTone } from "@halfmoon/content";
+import { SKIN_TONES, type SkinTone } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { SKIN_PALETTES, SKIN_TONES } from "@/components/drawing/skinTones";
+import { SKIN_PALETTES } from "@/components/drawing/skinTones";
 import { radius, sizes, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { Touchable } from "./Touchable";

@@ -57,12 +57,6 @@ export const deviceFileSystem: FileSystem = {
     await runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
   },
 
-  async copyFile(sourceUri, destinationUri) {
-    const destination = new File(destinationUri);
-    createParentDirectory(destination);
-    await new File(sourceUri).copy(destination);
-  },
-
   async move(sourceUri, destinationUri) {
     // expo-file-system would move a directory into an existing one instead of rejecting.
     if (Paths.info(destinationUri).exists) {

@@ -6,7 +6,7 @@ export interface ByteRange {
 }
 
 /**
- * Files and directories by absolute URI. `write`, `append`, `copyFile` and `move` create the parent
+ * Files and directories by absolute URI. `write`, `append` and `move` create the parent
  * directories of their destination.
  */
 export interface FileSystem {
@@ -22,8 +22,6 @@ export interface FileSystem {
   write(fileUri: string, bytes: Uint8Array): Promise<void>;
   /** Creates or extends the file. Await each call before the next. */
   append(fileUri: string, bytes: Uint8Array): Promise<void>;
-  /** Rejects if `destinationUri` exists. */
-  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Moves a file or a directory. Rejects if `destinationUri` exists. */
   move(sourceUri: string, destinationUri: string): Promise<void>;
   /** Deletes a file, or a directory with its content. Resolves if nothing is at `uri`. */

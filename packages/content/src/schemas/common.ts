@@ -1,10 +1,11 @@
 import { z } from "zod";
+import { SKIN_TONES } from "../skinTones.ts";
 
 export const idSchema = z.string().regex(/^[a-z0-9][a-zA-Z0-9-]*$/);
 export const textSchema = z.string().min(1);
 export const hexSchema = z.string().regex(/^#[0-9a-f]{6}$/);
 export const nailShapeSchema = z.enum(["almond", "oval", "square", "softSquare", "ballerina"]);
-export const skinToneSchema = z.enum(["fair", "light", "tan", "brown", "deep"]);
+export const skinToneSchema = z.enum(SKIN_TONES);
 
 /** Fields of every task. `id` is unique across task types, and data files are in teaching order. */
 export const taskSchema = z.strictObject({

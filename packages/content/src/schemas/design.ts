@@ -16,7 +16,7 @@ export const designSchema = z.strictObject({
   minutes: z.int().positive(),
   /** The tone that the design is drawn on until the learner chooses her own. */
   skinTone: skinToneSchema,
-  /** Tints the ground behind the hand. */
+  /** Tints the background behind the hand. */
   backdropHex: hexSchema,
   /** Colors and tools, in display order. */
   materialIds: z.array(idSchema),

@@ -8,7 +8,7 @@ const regionSchema = z.strictObject({
   name: textSchema,
   /** What is visible there, without a verdict. */
   description: textSchema,
-  /** Choosing the region is scored as a tap on this point, in drawing units. */
+  /** Choosing the region is scored as a tap on this point, in nail units. */
   point: pointSchema,
 });
 
@@ -34,7 +34,7 @@ export const mistakeTaskSchema = taskSchema.extend({
   skinTone: skinToneSchema,
   /** The stage of the manicure. It does not reveal the flaw. */
   prompt: textSchema,
-  /** In drawing units. */
+  /** In nail units. */
   flawZone: pointSchema.extend({ r: z.number().positive() }),
   /** The name of the region that contains the flaw. */
   area: textSchema,

@@ -26,6 +26,11 @@ export function formatDateKey(date: DateKey, template: string): string {
   return dayjs.utc(date).format(template);
 }
 
+/** Formats the ISO 8601 `instant` with a Day.js `template`, in the local time zone. */
+export function formatInstant(instant: string, template: string): string {
+  return dayjs(instant).format(template);
+}
+
 export function getMillisecondsUntilNextDate(now: Date): number {
   const startOfNextDate = new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1);
   return startOfNextDate.getTime() - now.getTime();

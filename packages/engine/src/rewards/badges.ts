@@ -19,7 +19,7 @@ export interface BadgeProgress {
   required: number;
 }
 
-const STEADY_HAND_SCORE = 95;
+export const STEADY_HAND_SCORE = 95;
 
 function countCompleteTasksOfType({ tasks, taskRecords }: BadgeFacts, taskType: TaskType): number {
   return countCompleteTasks(

@@ -2,6 +2,7 @@ import type { TypedTask } from "@halfmoon/content";
 import type { TaskRecord, TaskRecords } from "../userData.ts";
 
 export const PASSING_SCORE = 80;
+export const NEAR_PASSING_SCORE = 50;
 
 export function isTaskComplete(record: TaskRecord | undefined): boolean {
   return record !== undefined && record.bestScore >= PASSING_SCORE;

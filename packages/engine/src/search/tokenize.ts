@@ -1,7 +1,7 @@
 import { getStem, type Lexicon } from "./lexicon.ts";
 import { correctSpelling } from "./spelling.ts";
 
-export const MAX_QUERY_LENGTH = 300;
+export const MAXIMUM_QUERY_LENGTH = 300;
 
 const CLAUSE_BREAKS = new Set([",", ".", "but", "though", "although", "however", "except"]);
 
@@ -17,7 +17,7 @@ export interface Token {
 /** Returns lowercase words without accents or apostrophes, with "," and "." for punctuation. */
 export function splitWords(text: string): string[] {
   const normalizedText = text
-    .slice(0, MAX_QUERY_LENGTH)
+    .slice(0, MAXIMUM_QUERY_LENGTH)
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['‘’ʼ`\u00ad\u200b]/g, "")

@@ -15,7 +15,7 @@ import type {
 import { calculateAreaScore } from "./areaScore.ts";
 
 /** The four areas, in the order that breaks the last tie between them. */
-export const AREAS: readonly TaskType[] = ["shape", "prep", "mistake", "color"];
+export const AREAS = ["shape", "prep", "mistake", "color"] as const satisfies readonly TaskType[];
 
 const GOAL_AREAS: Record<Goal, TaskType[]> = {
   shapes: ["shape"],

@@ -36,3 +36,7 @@ export function calculateShapeAccuracy(task: ShapeTask, values: ShapeValues): nu
   const meanError = calculateMean(results.map(({ error }) => error));
   return Math.round(roundOffNoise(100 * (1 - meanError)));
 }
+
+export function selectFaults(results: ParameterResult[]): ParameterResult[] {
+  return results.filter(({ explanation }) => explanation !== undefined);
+}

@@ -1,5 +1,9 @@
 import type { ShapeParameter, ShapeTask } from "@halfmoon/content";
-import { type ErrorDirection, evaluateShapeParameters } from "../shape/shapeAccuracy.ts";
+import {
+  type ErrorDirection,
+  evaluateShapeParameters,
+  selectFaults,
+} from "../shape/shapeAccuracy.ts";
 import type { Attempt } from "../userData.ts";
 
 /** The number of most recent shape attempts that are searched for a frequent error. */
@@ -24,9 +28,9 @@ function listExplainedErrors(
 ): Omit<FrequentShapeError, "count">[] {
   const task = tasks.find(({ id }) => id === taskId);
   if (!task || answer.kind !== "shape") return [];
-  return evaluateShapeParameters(task, answer.values)
-    .filter(({ explanation }) => explanation !== undefined)
-    .map(({ parameter, direction }) => ({ parameter, direction, taskId }));
+  return selectFaults(evaluateShapeParameters(task, answer.values)).map(
+    ({ parameter, direction }) => ({ parameter, direction, taskId }),
+  );
 }
 
 /**

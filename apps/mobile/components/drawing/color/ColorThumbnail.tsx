@@ -3,7 +3,7 @@ import { buildNailOutline, getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Path } from "react-native-svg";
-import { NEUTRAL_GROUND } from "@/theme/colors";
+import { NEUTRAL_BACKGROUND } from "@/theme/colors";
 import { Drawing, type ViewBox } from "../Drawing";
 import { NAIL_EDGE_PROPS } from "../nailShading";
 
@@ -31,5 +31,5 @@ export function ColorThumbnail({ round }: { round: ColorRound }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  background: { position: "absolute", inset: 0, backgroundColor: NEUTRAL_GROUND },
+  background: { position: "absolute", inset: 0, backgroundColor: NEUTRAL_BACKGROUND },
 });

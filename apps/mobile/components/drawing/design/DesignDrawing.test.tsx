@@ -8,7 +8,7 @@ import { StepDrawing } from "./StepDrawing";
 
 describe.each(designs)("$id", (design) => {
   function renderThumbnail() {
-    return render(<DesignDrawing design={design} skinTone="tan" moonColor="#ffffff" />);
+    return render(<DesignDrawing design={design} skinTone="tan" discColor="#ffffff" />);
   }
 
   test("draws at most 70 elements", async () => {

@@ -19,7 +19,7 @@ interface DesignDrawingProps {
   design: Design;
   skinTone: SkinTone;
   /** The color of the disc behind the hand. */
-  moonColor: string;
+  discColor: string;
   label?: string;
 }
 
@@ -27,13 +27,13 @@ interface DesignDrawingProps {
 export const DesignDrawing = memo(function DesignDrawing({
   design,
   skinTone,
-  moonColor,
+  discColor,
   label,
 }: DesignDrawingProps): ReactNode {
   const top = -getDesignGeometry(design).length * 0.6 - 132;
   return (
     <Drawing viewBox={{ x: -FRAME.width / 2, y: top, ...FRAME }} align="bottom" label={label}>
-      <Circle cy={top + 286} r={268} fill={moonColor} />
+      <Circle cy={top + 286} r={268} fill={discColor} />
       {FINGERS.map(({ position, transform }) => (
         <G key={position} transform={transform}>
           <Finger skinTone={skinTone} />

@@ -9,10 +9,10 @@ import { getDesignGeometry, isOpaqueCoat, listVisibleLayers } from "@halfmoon/en
 import type { ReactNode } from "react";
 import { Defs, Ellipse } from "react-native-svg";
 import { BareNail } from "../BareNail";
+import { WHITE } from "../colors";
 import { CenterGradient, useDefinition } from "../gradients";
 import { Nail } from "../Nail";
 import { Layer } from "./Layer";
-import { WHITE } from "./pigments";
 
 const POSITION_SEEDS: Record<NailPosition, number> = { left: 1, middle: 2, right: 3 };
 

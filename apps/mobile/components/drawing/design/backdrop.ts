@@ -12,10 +12,10 @@ const BACKDROP_MIXES = {
 export function getBackdrop(
   { backdropHex }: Design,
   { scheme, colors }: Theme,
-): { backgroundColor: string; moonColor: string } {
+): { backgroundColor: string; discColor: string } {
   const { backgroundFraction, moonFraction, moonBaseHex } = BACKDROP_MIXES[scheme];
   return {
     backgroundColor: mixColors(colors.surface, backdropHex, backgroundFraction),
-    moonColor: mixColors(moonBaseHex, backdropHex, moonFraction),
+    discColor: mixColors(moonBaseHex, backdropHex, moonFraction),
   };
 }

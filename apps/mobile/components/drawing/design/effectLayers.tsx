@@ -2,10 +2,11 @@ import { getMotifPath } from "@halfmoon/content";
 import { buildScatterPlacements, mixColors, placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, G, Path } from "react-native-svg";
+import { WHITE } from "../colors";
 import { SegmentGradient, useDefinition } from "../gradients";
 import { NailFill } from "../Nail";
 import type { LayerProps } from "./layerProps";
-import { darkenColor, getItemColor, lightenColor, WHITE } from "./pigments";
+import { darkenColor, getItemColor, lightenColor } from "./pigments";
 
 const MAGNET_FLECK_COUNT = 130;
 

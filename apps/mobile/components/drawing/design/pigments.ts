@@ -1,8 +1,8 @@
 import type { KitItem } from "@halfmoon/content";
 import { mixColors } from "@halfmoon/engine";
+import { WHITE } from "../colors";
 import type { GradientStop } from "../gradients";
 
-export const WHITE = "#ffffff";
 export const SHADOW_COLOR = "#2a1216";
 
 export function lightenColor(hex: string, fraction: number): string {

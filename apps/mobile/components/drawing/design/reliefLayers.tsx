@@ -2,9 +2,10 @@ import { getMotifPath, type KitItem, type Placement } from "@halfmoon/content";
 import { placeMotif } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Defs, Path } from "react-native-svg";
+import { WHITE } from "../colors";
 import { DomeGradient, type GradientStop, useDefinition } from "../gradients";
 import type { LayerProps } from "./layerProps";
-import { darkenColor, getItemColor, lightenColor, SHADOW_COLOR, WHITE } from "./pigments";
+import { darkenColor, getItemColor, lightenColor, SHADOW_COLOR } from "./pigments";
 
 const SHADOW_PROPS = { fill: SHADOW_COLOR, transform: "translate(1.4 2.2)" };
 

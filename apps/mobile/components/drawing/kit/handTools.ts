@@ -1,4 +1,5 @@
-import { buildBlock, buildCircle, PIGMENTS, type ToolDrawing, type ToolShape } from "./toolShapes";
+import { buildCirclePath } from "../paths";
+import { buildBlock, TOOL_COLORS, type ToolDrawing, type ToolShape } from "./toolShapes";
 
 const {
   white,
@@ -13,7 +14,7 @@ const {
   violet,
   blue,
   sage,
-} = PIGMENTS;
+} = TOOL_COLORS;
 
 /** A handle and a ferrule that is `neckWidth` wide where it meets `head`, at y = 12. */
 function buildPen(handleColor: string, neckWidth: number, head: ToolShape[]): ToolDrawing {
@@ -53,8 +54,11 @@ export const HAND_TOOLS: Record<string, ToolDrawing> = {
   ]),
   "dotting-tool": buildPen(blue, 3, [
     ["M0 11V20", darkSteel, 1.6],
-    [buildCircle(0, 22, 3.2), darkSteel],
-    [buildCircle(12, 19, 3.4) + buildCircle(19, 12, 2.6) + buildCircle(24.5, 6.5, 1.8), rose],
+    [buildCirclePath(0, 22, 3.2), darkSteel],
+    [
+      buildCirclePath(12, 19, 3.4) + buildCirclePath(19, 12, 2.6) + buildCirclePath(24.5, 6.5, 1.8),
+      rose,
+    ],
   ]),
   "silicone-tool": buildPen(charcoal, 9, [["M-4.5 11C-6 19 -2 26 0 30C2 26 6 19 4.5 11Z", rose]]),
   "wax-picker": buildPen(gold, 8, [
@@ -96,8 +100,8 @@ export const HAND_TOOLS: Record<string, ToolDrawing> = {
   "striping-tape": {
     shapes: [
       ["M-4 14H12Q22 14 25 22", gold, 3.4],
-      [buildCircle(-4, -3, 16), gold, 5],
-      [buildCircle(-4, -3, 11.5), porcelain, 4],
+      [buildCirclePath(-4, -3, 16), gold, 5],
+      [buildCirclePath(-4, -3, 11.5), porcelain, 4],
       ["M-18 -9Q-15 -17 -7 -18.6", white, 1.4],
     ],
   },
@@ -105,7 +109,7 @@ export const HAND_TOOLS: Record<string, ToolDrawing> = {
     shapes: [
       ["M11 -8L29 -4L24 23L6 19Z", violet],
       ["M6.5 17.5L24.3 21.5", steel, 3],
-      ["M-21 -9C-22 -27 4 -27 3 -9Z", PIGMENTS.glass],
+      ["M-21 -9C-22 -27 4 -27 3 -9Z", TOOL_COLORS.glass],
       ["M-23 -10H5V-4Q0 6 2 21Q-9 25 -20 21Q-18 6 -23 -4Z", rose],
       ["M-23 -7H5", steel, 5],
       ["M-16 -14Q-14 -19 -9 -19.5M-15 2Q-14 9 -15 17", white, 1.5],

@@ -1,7 +1,8 @@
-import { buildBlock, buildCircle, PIGMENTS, type ToolDrawing } from "./toolShapes";
+import { buildCirclePath } from "../paths";
+import { buildBlock, TOOL_COLORS, type ToolDrawing } from "./toolShapes";
 
 const { white, steel, charcoal, rose, blush, gold, paleGold, darkGold, violet, glass, blue } =
-  PIGMENTS;
+  TOOL_COLORS;
 
 function buildBottle(bodyColor: string, capColor: string, emblemPath: string): ToolDrawing {
   return {
@@ -37,15 +38,15 @@ const PEARLS = [
 export const SUPPLIES: Record<string, ToolDrawing> = {
   "base-coat": buildBottle("#e79db2", rose, "M-4 19V11C-4 3 6 3 6 11V19Z"),
   "top-coat": buildBottle(blue, gold, "M1 4Q2 11 8 12Q2 13 1 20Q0 13 -6 12Q0 11 1 4Z"),
-  "matte-top-coat": buildBottle("#8d8794", charcoal, buildCircle(1, 12, 5)),
+  "matte-top-coat": buildBottle("#8d8794", charcoal, buildCirclePath(1, 12, 5)),
   "builder-gel": buildJar(glass, blue, "M-9 15C-6 3 6 3 9 15Z"),
   "sculpting-gel": buildJar(
     "#dccfc9",
     rose,
-    buildCircle(-3.6, 10, 2.8) +
-      buildCircle(3.6, 10, 2.8) +
-      buildCircle(0, 6.4, 2.8) +
-      buildCircle(0, 13.6, 2.8),
+    buildCirclePath(-3.6, 10, 2.8) +
+      buildCirclePath(3.6, 10, 2.8) +
+      buildCirclePath(0, 6.4, 2.8) +
+      buildCirclePath(0, 13.6, 2.8),
   ),
   "gem-gel": {
     degrees: 35,
@@ -53,7 +54,7 @@ export const SUPPLIES: Record<string, ToolDrawing> = {
       ["M-11 -24H11L8 11Q0 16 -8 11Z", violet],
       [buildBlock(23, -26, -22, 1), "#7860c0"],
       ["M-4 12H4L1 25H-1Z", steel],
-      [buildCircle(0, 28, 2.8), glass],
+      [buildCirclePath(0, 28, 2.8), glass],
       ["M-3.5 -12H3.5L6.5 -8L0 1L-6.5 -8Z", white],
     ],
   },
@@ -73,14 +74,14 @@ export const SUPPLIES: Record<string, ToolDrawing> = {
   },
   pearls: {
     shapes: [
-      [PEARLS.map(([x, y, radius]) => buildCircle(x, y, radius)).join(""), "#d3bbb0"],
+      [PEARLS.map(([x, y, radius]) => buildCirclePath(x, y, radius)).join(""), "#d3bbb0"],
       [
-        PEARLS.map(([x, y, radius]) => buildCircle(x - 0.7, y - 0.9, radius * 0.84)).join(""),
+        PEARLS.map(([x, y, radius]) => buildCirclePath(x - 0.7, y - 0.9, radius * 0.84)).join(""),
         "#f6e9e0",
       ],
       [
         PEARLS.map(([x, y, radius]) =>
-          buildCircle(x - radius / 3, y - radius / 3, radius / 4),
+          buildCirclePath(x - radius / 3, y - radius / 3, radius / 4),
         ).join(""),
         white,
       ],

@@ -1,3 +1,5 @@
+import { buildRoundedRectPath } from "../paths";
+
 /** One path of a tool picture. It is stroked if `strokeWidth` is given, and filled otherwise. */
 export type ToolShape = readonly [path: string, color: string, strokeWidth?: number];
 
@@ -7,7 +9,7 @@ export interface ToolDrawing {
   shapes: readonly ToolShape[];
 }
 
-export const PIGMENTS = {
+export const TOOL_COLORS = {
   white: "#ffffff",
   porcelain: "#e6dfdc",
   steel: "#b4bac4",
@@ -25,18 +27,7 @@ export const PIGMENTS = {
   sage: "#7fae8e",
 } as const;
 
-export function buildCircle(x: number, y: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
 /** Returns a rounded rectangle that is centered on x = 0. */
 export function buildBlock(width: number, top: number, bottom: number, radius: number): string {
-  const side = width / 2;
-  return [
-    `M${radius - side} ${top}H${side - radius}Q${side} ${top} ${side} ${top + radius}`,
-    `V${bottom - radius}Q${side} ${bottom} ${side - radius} ${bottom}`,
-    `H${radius - side}Q${-side} ${bottom} ${-side} ${bottom - radius}`,
-    `V${top + radius}Q${-side} ${top} ${radius - side} ${top}Z`,
-  ].join("");
+  return buildRoundedRectPath(-width / 2, top, width, bottom - top, radius);
 }

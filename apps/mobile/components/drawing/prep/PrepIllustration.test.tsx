@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 import { countDrawnElements, findSvgViolations } from "@/test/svgRules";
 import { PrepIllustration } from "./PrepIllustration";
 
-const MAX_DRAWN_ELEMENTS = 70;
+const MAXIMUM_DRAWN_ELEMENTS = 70;
 
 describe.each(prepCases)("$imageRef", ({ imageRef }) => {
   test("uses only portable SVG", async () => {
@@ -11,9 +11,9 @@ describe.each(prepCases)("$imageRef", ({ imageRef }) => {
     expect(findSvgViolations(screen.container)).toEqual([]);
   });
 
-  test(`draws at most ${MAX_DRAWN_ELEMENTS} elements`, async () => {
+  test(`draws at most ${MAXIMUM_DRAWN_ELEMENTS} elements`, async () => {
     await render(<PrepIllustration imageRef={imageRef} />);
-    expect(countDrawnElements(screen.container)).toBeLessThanOrEqual(MAX_DRAWN_ELEMENTS);
+    expect(countDrawnElements(screen.container)).toBeLessThanOrEqual(MAXIMUM_DRAWN_ELEMENTS);
   });
 });
 

@@ -7,7 +7,7 @@ export const SCENE_VIEW_BOX: ViewBox = { x: -10, y: -4, width: 420, height: 344 
 export interface PrepScene {
   /** For screen readers. States what the picture shows without stating the answer. */
   description: string;
-  /** The ground in both themes, so that the tools keep their contrast. */
+  /** The background in both themes, so that the tools keep their contrast. */
   backdrop: string;
   /** The square of the scene that its thumbnail shows. */
   thumbnailCrop: { x: number; y: number; size: number };

@@ -9,10 +9,11 @@ import { CANVAS_SIZE, getPaintCallbacks, paintStroke, sendTouch } from "@/test/b
 import { reportLayout } from "@/test/renderApp";
 import { findSvgViolations } from "@/test/svgRules";
 import { findNonWorkletCaptures } from "@/test/worklets";
+import { PROPERTY_OPTIONS } from "../../../../../packages/engine/test/propertyOptions";
 import { BrushCanvas } from "./BrushCanvas";
 
 const heart = findBrushDrill("heart");
-const closeTo = ({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+const createPointMatcher = ({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 const [start, middle, end] = [-20, -60, -100].map((y) => ({ x: 5, y }));
 
 beforeEach(() => jest.useFakeTimers());
@@ -42,20 +43,20 @@ test("a stroke runs from the touch-down point to the release point", async () =>
   await sendTouch("Down", start);
   await sendTouch("Move", middle);
   await sendTouch("Up", end);
-  expect(onStrokeEnd.mock.calls).toEqual([[[start, middle, end].map(closeTo)]]);
+  expect(onStrokeEnd.mock.calls).toEqual([[[start, middle, end].map(createPointMatcher)]]);
 });
 
 test("a tap with a slight tremor is one point", async () => {
   const { onStrokeEnd } = await renderCanvas();
   await paintStroke([start, { x: start.x + 0.3, y: start.y }]);
-  expect(onStrokeEnd.mock.calls).toEqual([[[closeTo(start)]]]);
+  expect(onStrokeEnd.mock.calls).toEqual([[[createPointMatcher(start)]]]);
 });
 
 test("a long stroke keeps every point", async () => {
   const { onStrokeEnd } = await renderCanvas();
   const stroke = Array.from({ length: 150 }, (_, index) => ({ x: 0, y: -index }));
   await paintStroke(stroke);
-  expect(onStrokeEnd.mock.calls).toEqual([[stroke.map(closeTo)]]);
+  expect(onStrokeEnd.mock.calls).toEqual([[stroke.map(createPointMatcher)]]);
 });
 
 test("nothing renders between touch-down and release", async () => {
@@ -72,7 +73,7 @@ test("a second finger neither paints nor ends the stroke", async () => {
   await sendTouch("Down", start);
   for (const phase of ["Down", "Move", "Up"]) await sendTouch(phase, { x: 40, y: -40 }, { id: 1 });
   await sendTouch("Up", end);
-  expect(onStrokeEnd.mock.calls).toEqual([[[start, end].map(closeTo)]]);
+  expect(onStrokeEnd.mock.calls).toEqual([[[start, end].map(createPointMatcher)]]);
 });
 
 test("a cancelled stroke is dropped and the next one is recorded", async () => {
@@ -80,7 +81,7 @@ test("a cancelled stroke is dropped and the next one is recorded", async () => {
   await sendTouch("Down", start);
   await sendTouch("Cancel", middle);
   await paintStroke([middle, end]);
-  expect(onStrokeEnd.mock.calls).toEqual([[[middle, end].map(closeTo)]]);
+  expect(onStrokeEnd.mock.calls).toEqual([[[middle, end].map(createPointMatcher)]]);
 });
 
 test.each(["Down", "Move", "Up", "Cancel"])("onTouches%s calls only worklets", async (phase) => {
@@ -104,7 +105,7 @@ test.each(brushDrills)("the score of $id does not depend on the screen size", as
       scoreBrushStrokes(drill, "trace", strokes).score,
     );
   });
-  await fc.assert(property, { seed: 8, numRuns: 3 });
+  await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 3 });
 });
 
 test.each(BRUSH_STAGES)("the %s stage uses only portable SVG", async (stage) => {

@@ -1,5 +1,5 @@
 import { BRUSH_STAGES, type BrushDrill, brushDrills } from "@halfmoon/content";
-import type { TaskRecords } from "@halfmoon/engine";
+import { countCompleteDrills, type TaskRecords } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +12,7 @@ import { IconTile } from "@/components/ui/Tile";
 import { useBrushRecords } from "@/state/brush";
 import { spacing } from "@/theme/tokens";
 import { getScoreTone } from "../task/ScoreMark";
-import { countCompleteDrills, getBestScore } from "./drillProgress";
+import { getBestScore } from "./drillProgress";
 import { STAGE_NAMES } from "./stages";
 
 function describeBestScore(score: number | undefined): string {

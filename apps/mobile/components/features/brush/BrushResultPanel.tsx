@@ -3,6 +3,7 @@ import {
   type BrushMetric,
   type BrushMetricName,
   type BrushResult,
+  NEAR_PASSING_SCORE,
   PASSING_SCORE,
 } from "@halfmoon/engine";
 import type { ReactNode } from "react";
@@ -26,7 +27,7 @@ const METRIC_LABELS: Record<BrushMetricName, string> = {
 function getVerdict({ score, fault }: BrushResult): string {
   if (!fault) return "Clean work";
   if (score >= PASSING_SCORE) return "Nicely done";
-  return score >= 50 ? "Getting close" : "Not there yet";
+  return score >= NEAR_PASSING_SCORE ? "Getting close" : "Not there yet";
 }
 
 function MetricRow({ name, score }: BrushMetric): ReactNode {

@@ -1,11 +1,11 @@
 import { brushDrills } from "@halfmoon/content";
+import { countCompleteDrills } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { QueryContent } from "@/components/layout/QueryContent";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useBrushRecords } from "@/state/brush";
 import { TrainerCard } from "../train/TrainerCard";
-import { countCompleteDrills } from "./drillProgress";
 
 /** The section below the four trainers on Train. */
 export function BrushSection(): ReactNode {

@@ -1,16 +1,15 @@
 import { brushDrills } from "@halfmoon/content";
-import { PASSING_SCORE, type TaskRecords } from "@halfmoon/engine";
+import { countCompleteDrills, PASSING_SCORE, type TaskRecords } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { QueryContent } from "@/components/layout/QueryContent";
-import { Screen, screenStyles } from "@/components/layout/Screen";
+import { Screen, useListContentStyle } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { useBrushRecords } from "@/state/brush";
 import { spacing } from "@/theme/tokens";
-import { DrillCard } from "./DrillCard";
-import { countCompleteDrills } from "./drillProgress";
+import { BrushDrillCard } from "./BrushDrillCard";
 
 function Introduction({ records }: { records: TaskRecords }): ReactNode {
   const completeCount = countCompleteDrills(records);
@@ -34,17 +33,18 @@ function Introduction({ records }: { records: TaskRecords }): ReactNode {
 }
 
 export function DrillListScreen(): ReactNode {
+  const contentStyle = useListContentStyle();
   return (
-    <Screen body="fixed" header={<StackHeader title="Brush practice" />}>
-      <QueryContent query={useBrushRecords()}>
+    <Screen body="list" header={<StackHeader title="Brush practice" />}>
+      <QueryContent isInFixedBody query={useBrushRecords()}>
         {(records) => (
           <FlatList
             data={brushDrills}
             extraData={records}
             initialNumToRender={5}
-            contentContainerStyle={screenStyles.content}
+            contentContainerStyle={contentStyle}
             ListHeaderComponent={<Introduction records={records} />}
-            renderItem={({ item }) => <DrillCard drill={item} records={records} />}
+            renderItem={({ item }) => <BrushDrillCard drill={item} records={records} />}
           />
         )}
       </QueryContent>

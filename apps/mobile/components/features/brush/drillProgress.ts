@@ -1,5 +1,5 @@
-import { type BrushStage, brushDrills, getBrushTaskId } from "@halfmoon/content";
-import { findIncompleteStage, type TaskRecords } from "@halfmoon/engine";
+import { type BrushStage, getBrushTaskId } from "@halfmoon/content";
+import type { TaskRecords } from "@halfmoon/engine";
 
 export function getBestScore(
   drillId: string,
@@ -7,8 +7,4 @@ export function getBestScore(
   records: TaskRecords,
 ): number | undefined {
   return records[getBrushTaskId(drillId, stage)]?.bestScore;
-}
-
-export function countCompleteDrills(records: TaskRecords): number {
-  return brushDrills.filter(({ id }) => findIncompleteStage(id, records) === undefined).length;
 }

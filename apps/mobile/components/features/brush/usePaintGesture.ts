@@ -11,9 +11,9 @@ import { buildStrokePath } from "@/components/drawing/brush/strokePath";
 import { convertToDrawingPoint, type ViewBoxMapping } from "@/components/drawing/viewBoxMapping";
 
 /** In nail units. A resting finger adds no points, so a tap stays a dot. */
-const MIN_POINT_DISTANCE = 0.8;
+const MINIMUM_POINT_DISTANCE = 0.8;
 /** A move rebuilds at most this many points of path data, however long the stroke is. */
-const MAX_TAIL_POINT_COUNT = 48;
+const MAXIMUM_TAIL_POINT_COUNT = 48;
 
 interface ActiveStroke {
   touchId: number;
@@ -66,12 +66,13 @@ export function usePaintGesture({
     if (!stroke || !touch || !mapping) return;
     const { points, tailIndex } = stroke;
     const point = convertToDrawingPoint(touch, mapping);
-    if (calculateDistance(points[points.length - 1] as Point, point) < MIN_POINT_DISTANCE) return;
+    if (calculateDistance(points[points.length - 1] as Point, point) < MINIMUM_POINT_DISTANCE)
+      return;
 
     // Only the UI thread reads `points`, so it grows in place instead of being copied.
     points.push(point);
     tailPath.set(buildStrokePath(points.slice(tailIndex)));
-    if (points.length - tailIndex === MAX_TAIL_POINT_COUNT) {
+    if (points.length - tailIndex === MAXIMUM_TAIL_POINT_COUNT) {
       settledPath.set(settledPath.get() + tailPath.get());
       activeStroke.set({ ...stroke, tailIndex: points.length - 1 });
     }

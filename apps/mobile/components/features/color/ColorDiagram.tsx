@@ -2,7 +2,7 @@ import { type ColorMeasure, type ColorRound, getOptionColors } from "@halfmoon/c
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
-import { NEUTRAL_GROUND } from "@/theme/colors";
+import { NEUTRAL_BACKGROUND } from "@/theme/colors";
 import { radius, spacing } from "@/theme/tokens";
 import { ThemeContext, themes } from "@/theme/useTheme";
 import { DropFigure, GapFigure, GrayFigure, WheelFigure } from "./columnFigures";
@@ -29,7 +29,11 @@ const DIAGRAMS: Record<ColorMeasure, Diagram> = {
   saturation: { caption: "From muted to vivid", Figure: SaturationFigure, layout: "row" },
   lightness: GRAYSCALE,
   stepDifference: GRAYSCALE,
-  valueGap: { caption: "In black and white", Figure: GapFigure, layout: "column" },
+  valueGap: {
+    caption: "In black and white: a bigger gap shows more",
+    Figure: GapFigure,
+    layout: "column",
+  },
   colorDistance: { caption: "A drop of each on the skin", Figure: DropFigure, layout: "column" },
   hueSpread: WHEEL,
   hueSeparation: WHEEL,
@@ -45,7 +49,7 @@ export function ColorDiagram({ round }: { round: ColorRound }): ReactNode {
   const wrongOptions = round.options.filter(({ id }) => id !== round.correctId);
   const isRow = layout === "row";
   return (
-    // The neutral ground is light in both themes, so its text needs the light colors.
+    // The neutral background is light in both themes, so its text needs the light colors.
     <ThemeContext value={themes.light}>
       <View accessible role="img" aria-label={`Diagram: ${caption}`} style={styles.diagram}>
         <Text variant="label" color="textSecondary">
@@ -77,7 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.control,
-    backgroundColor: NEUTRAL_GROUND,
+    backgroundColor: NEUTRAL_BACKGROUND,
   },
   rows: { gap: spacing.xs },
   row: { flexDirection: "row-reverse", alignItems: "center", gap: spacing.sm },

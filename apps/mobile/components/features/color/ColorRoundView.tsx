@@ -1,18 +1,9 @@
 import type { ColorRound } from "@halfmoon/content";
 import type { ReactNode } from "react";
 import { MultipleChoice } from "../task/MultipleChoice";
+import { TOPIC_NAMES } from "../task/topicNames";
 import { ColorDiagram } from "./ColorDiagram";
 import { OptionGrid } from "./OptionGrid";
-
-const TOPIC_NAMES: Record<ColorRound["topic"], string> = {
-  warmCool: "Warm and cool",
-  contrast: "Contrast",
-  harmony: "Harmony",
-  gradient: "Gradients",
-  skinTone: "Skin tones",
-  season: "Seasons",
-  style: "Styles",
-};
 
 export function ColorRoundView({ round }: { round: ColorRound }): ReactNode {
   return (

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { NEUTRAL_GROUND } from "@/theme/colors";
+import { NEUTRAL_BACKGROUND } from "@/theme/colors";
 import { radius, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles, useTheme } from "@/theme/useTheme";
 
@@ -52,6 +52,7 @@ export function OptionCard({
           color={mark?.tone}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={isNarrow ? 1.1 : 1.4}
         >
           {option.label}
         </Text>
@@ -74,7 +75,7 @@ const themedStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: "hidden",
   },
-  picture: { flex: 1, backgroundColor: NEUTRAL_GROUND },
+  picture: { flex: 1, backgroundColor: NEUTRAL_BACKGROUND },
   caption: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm + 2 },
   shortCaption: { paddingVertical: spacing.xs },
   narrow: { alignItems: "center", paddingHorizontal: 0 },

@@ -16,9 +16,9 @@ export function WheelFigure({ colors }: FigureProps): ReactNode {
 }
 
 /** A drop of the second color on the first. */
-export function DropFigure({ colors: [groundHex, dropHex] }: FigureProps): ReactNode {
+export function DropFigure({ colors: [baseHex, dropHex] }: FigureProps): ReactNode {
   return (
-    <View style={[styles.chip, styles.centered, { backgroundColor: groundHex }]}>
+    <View style={[styles.chip, styles.centered, { backgroundColor: baseHex }]}>
       <View style={[styles.drop, { backgroundColor: dropHex }]} />
     </View>
   );

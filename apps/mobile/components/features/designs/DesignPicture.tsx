@@ -18,10 +18,10 @@ interface DesignPictureProps {
 export function DesignPicture({ design, label, style }: DesignPictureProps): ReactNode {
   // A new tone redraws every mounted picture, which must not delay the picker.
   const skinTone = useDeferredValue(useSkinTone(design.skinTone));
-  const { backgroundColor, moonColor } = getBackdrop(design, useTheme());
+  const { backgroundColor, discColor } = getBackdrop(design, useTheme());
   return (
     <View style={[styles.picture, { backgroundColor }, style]}>
-      <DesignDrawing design={design} skinTone={skinTone} moonColor={moonColor} label={label} />
+      <DesignDrawing design={design} skinTone={skinTone} discColor={discColor} label={label} />
     </View>
   );
 }

@@ -73,7 +73,7 @@ export function DesignsScreen(): ReactNode {
         onChange={changeFilters}
       />
       {isKitGridShown ? (
-        <QueryContent query={kitQuery}>
+        <QueryContent isInFixedBody query={kitQuery}>
           {(ownedIds) => (
             <KitDesignGrid
               ref={gridRef}

@@ -26,7 +26,7 @@ export const StepRow = memo(function StepRow({
   setDone,
 }: StepRowProps): ReactNode {
   const skinTone = useSkinTone(design.skinTone);
-  const { moonColor } = getBackdrop(design, useTheme());
+  const { discColor } = getBackdrop(design, useTheme());
   const { haptics } = useServices();
   const title = `${stepIndex + 1}. ${design.stepTitles[stepIndex]}`;
   const instruction = design.steps[stepIndex];
@@ -44,7 +44,7 @@ export const StepRow = memo(function StepRow({
       onPress={toggleDone}
       style={styles.row}
     >
-      <View style={[styles.picture, { backgroundColor: moonColor }]}>
+      <View style={[styles.picture, { backgroundColor: discColor }]}>
         <StepDrawing design={design} stepIndex={stepIndex} skinTone={skinTone} />
       </View>
       <View style={styles.text}>

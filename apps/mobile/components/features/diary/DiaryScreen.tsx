@@ -36,7 +36,7 @@ export function DiaryScreen(): ReactNode {
 
   return (
     <Screen body="fixed" header={<StackHeader title="Diary" />} footer={footer}>
-      <QueryContent query={query}>
+      <QueryContent isInFixedBody query={query}>
         {({ entries, entryCount }) =>
           entries.length === 0 ? (
             <ScrollView contentContainerStyle={screenStyles.content}>

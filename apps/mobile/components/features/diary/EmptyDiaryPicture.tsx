@@ -1,11 +1,11 @@
 import { getShapeGeometry, PHOTO_SLOTS } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Circle } from "react-native-svg";
 import { BareNail } from "@/components/drawing/BareNail";
 import { Drawing } from "@/components/drawing/Drawing";
 import { Finger } from "@/components/drawing/Finger";
-import { Nail, NailFill } from "@/components/drawing/Nail";
+import { HalfMoonLayers } from "@/components/drawing/HalfMoonLayers";
+import { Nail } from "@/components/drawing/Nail";
 import { Text } from "@/components/ui/Text";
 import { useSkinTone } from "@/state/preferences";
 import { radius, spacing } from "@/theme/tokens";
@@ -13,8 +13,6 @@ import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { SLOT_LABELS } from "./diaryText";
 
 const VIEW_BOX = { x: -130, y: -240, width: 260, height: 320 };
-const ROSE = "#b8506e";
-const IVORY = "#fffaf4";
 
 /** Two photo prints of one nail: bare, then painted. */
 export function EmptyDiaryPicture(): ReactNode {
@@ -28,8 +26,7 @@ export function EmptyDiaryPicture(): ReactNode {
     ),
     after: (
       <Nail geometry={getShapeGeometry("almond")}>
-        <NailFill fill={ROSE} />
-        <Circle cy={4} r={42} fill={IVORY} />
+        <HalfMoonLayers />
       </Nail>
     ),
   };

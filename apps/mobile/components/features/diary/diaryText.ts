@@ -1,4 +1,4 @@
-import { type DiaryEntry, formatDateKey, type PhotoSlot, toDateKey } from "@halfmoon/engine";
+import { type DiaryEntry, formatInstant, type PhotoSlot } from "@halfmoon/engine";
 import type { DiaryFailure } from "@/state/diary/failures";
 import { findLinkedDesign } from "./linkedDesign";
 
@@ -12,7 +12,7 @@ export const FAILURE_MESSAGES: Record<DiaryFailure, string> = {
 };
 
 export function formatEntryDate({ createdAt }: DiaryEntry, template = "MMM D, YYYY"): string {
-  return formatDateKey(toDateKey(new Date(createdAt)), template);
+  return formatInstant(createdAt, template);
 }
 
 export function getEntryTitle(entry: DiaryEntry): string {

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TouchableCard } from "@/components/ui/Card";
+import { formatNumber } from "@/components/ui/formatNumber";
 import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
@@ -14,24 +15,32 @@ export function LevelCard({ progress }: { progress: Progress }): ReactNode {
   const styles = useStyles(themedStyles);
   const streak = getCurrentStreak(progress, useToday());
   const { level, nextLevel, fraction } = getXpLevelProgress(progress.xp);
+  const xp = formatNumber(progress.xp);
   const streakColor = streak > 0 ? "warning" : "textSecondary";
   return (
     <TouchableCard
-      label={`Progress: ${streak}-day streak, ${level.name}, ${progress.xp} XP`}
+      label={`Progress: ${formatNumber(streak)}-day streak, ${level.name}, ${xp} XP`}
       onPress={() => router.navigate("/progress")}
       style={styles.card}
     >
       <View style={styles.streak}>
         <Icon name={streak > 0 ? "flame" : "flame-outline"} size={24} color={streakColor} />
         <Text variant="heading" color={streakColor}>
-          {streak}
+          {formatNumber(streak)}
         </Text>
       </View>
       <View style={styles.level}>
         <View style={styles.levelText}>
-          <Text variant="bodyStrong">{level.name}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {nextLevel ? `${progress.xp} / ${nextLevel.minimumXp} XP` : `${progress.xp} XP`}
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.5} style={styles.text}>
+            {level.name}
+          </Text>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.text}
+          >
+            {nextLevel ? `${xp} / ${formatNumber(nextLevel.minimumXp)} XP` : `${xp} XP`}
           </Text>
         </View>
         <ProgressBar fraction={fraction} />
@@ -52,6 +61,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
+  text: { flexShrink: 1 },
   levelText: {
     flexDirection: "row",
     flexWrap: "wrap",

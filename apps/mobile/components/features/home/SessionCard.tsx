@@ -9,7 +9,7 @@ import {
 } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
@@ -24,14 +24,17 @@ import { AREA_PRESENTATIONS } from "../task/areas";
 import { ScoreLabel } from "../task/ScoreLabel";
 import { describePlanReason } from "./describePlanReason";
 
+/** In a shorter window, a button after the task rows would be off the screen. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 const BUTTON_LABELS = { pending: "Start", inProgress: "Continue", done: "See summary" } as const;
 
 function getHeadline({ session, attempts }: SessionDetails): string {
   if (session.status === "done")
-    return `Done for today, +${calculateSessionXp(session, attempts)} XP`;
+    return `Done for today, +${calculateSessionXp(session, attempts)}\u00a0XP`;
   const pendingTasks = getPendingTasks(session, attempts);
   const taskCount = formatCount(pendingTasks.length, "task");
-  const estimate = formatCount(estimateMinutes(pendingTasks), "minute");
+  const estimate = formatCount(estimateMinutes(pendingTasks), "minute").replace(" ", "\u00a0");
   return `${taskCount}${session.status === "inProgress" ? " left" : ""}, about ${estimate}`;
 }
 
@@ -85,6 +88,14 @@ function RefresherRow(): ReactNode {
 export function SessionCard({ details }: { details: SessionDetails }): ReactNode {
   const { status, taskRefs } = details.session;
   const isDone = status === "done";
+  const isButtonFirst = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && !isDone;
+  const button = (
+    <Button
+      variant={isDone ? "secondary" : "primary"}
+      label={BUTTON_LABELS[status]}
+      onPress={() => router.navigate("/session")}
+    />
+  );
   return (
     <Card>
       <View>
@@ -94,16 +105,13 @@ export function SessionCard({ details }: { details: SessionDetails }): ReactNode
         <Text variant="heading" role="heading" style={{ marginBottom: spacing.xs }}>
           {getHeadline(details)}
         </Text>
+        {isButtonFirst && <View style={{ marginVertical: spacing.xs }}>{button}</View>}
         {taskRefs.map((plannedTask) => (
           <PlannedTaskRow key={plannedTask.id} plannedTask={plannedTask} details={details} />
         ))}
         {isDone && <RefresherRow />}
       </View>
-      <Button
-        variant={isDone ? "secondary" : "primary"}
-        label={BUTTON_LABELS[status]}
-        onPress={() => router.navigate("/session")}
-      />
+      {!isButtonFirst && button}
     </Card>
   );
 }

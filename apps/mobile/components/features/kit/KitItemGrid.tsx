@@ -6,19 +6,17 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useServices } from "@/services/services";
-import type { Ticks } from "@/state/ticks";
+import type { SetTicked } from "@/state/ticks";
 import { radius, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
 /** Above this scale, a long word no longer fits a quarter of the screen. */
 const LARGE_FONT_SCALE = 1.15;
 
-type SetOwned = Ticks<string>["setTicked"];
-
 interface KitItemTileProps {
   item: KitItem;
   isOwned: boolean;
-  setOwned: SetOwned;
+  setOwned: SetTicked<string>;
 }
 
 const KitItemTile = memo(function KitItemTile({
@@ -63,7 +61,7 @@ const KitItemTile = memo(function KitItemTile({
 interface KitItemGridProps {
   items: readonly KitItem[];
   ownedIds: readonly string[];
-  setOwned: SetOwned;
+  setOwned: SetTicked<string>;
 }
 
 export function KitItemGrid({ items, ownedIds, setOwned }: KitItemGridProps): ReactNode {

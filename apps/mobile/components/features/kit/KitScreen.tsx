@@ -7,8 +7,8 @@ import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen, screenStyles } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Button } from "@/components/ui/Button";
-import { Divider } from "@/components/ui/Divider";
 import { formatCount } from "@/components/ui/formatCount";
+import { Notice } from "@/components/ui/Notice";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { useKit } from "@/state/kit";
@@ -34,10 +34,14 @@ function KitFooter({ ownedIds }: { ownedIds: string[] }): ReactNode {
   return (
     <View style={styles.footer}>
       <View aria-live="polite" style={styles.summary}>
-        <Text variant="bodyStrong">{formatCount(canDoNow.length, "design")} ready</Text>
-        <Text variant="secondary" color="textSecondary">
-          {missingOne.length} missing one item
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          {formatCount(canDoNow.length, "design")} ready
         </Text>
+        {missingOne.length > 0 && (
+          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {missingOne.length} more, one item away
+          </Text>
+        )}
       </View>
       <Button label="Done" onPress={goBack} style={styles.doneButton} />
     </View>
@@ -59,12 +63,14 @@ export function KitScreen(): ReactNode {
           detail={`${items.length - missingIds.length} of ${items.length}`}
         />
         <KitItemGrid items={items} ownedIds={ownedIds} setOwned={setTicked} />
-        {key === "basics" && (
+        {key === "basics" && missingIds.length === 0 && (
+          <Notice tone="success" icon="checkmark-done" message="You have all the basics." />
+        )}
+        {key === "basics" && missingIds.length > 0 && (
           <Button
             variant="secondary"
             icon="checkmark-done"
-            label={missingIds.length > 0 ? "I have all the basics" : "All basics ticked"}
-            isDisabled={missingIds.length === 0}
+            label="I have all the basics"
             onPress={() => setTicked({ keys: missingIds, isTicked: true })}
           />
         )}
@@ -78,7 +84,7 @@ export function KitScreen(): ReactNode {
       header={<StackHeader title="My kit" />}
       footer={query.data && <KitFooter ownedIds={query.data} />}
     >
-      <QueryContent query={query}>
+      <QueryContent isInFixedBody query={query}>
         {(ownedIds) => (
           <FlatList
             data={GROUPS}
@@ -93,7 +99,6 @@ export function KitScreen(): ReactNode {
           />
         )}
       </QueryContent>
-      <Divider />
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export function DoneRightSwitch({ edge, isOn, onChange }: DoneRightSwitchProps):
       style={[styles.control, styles[edge], isOn && styles.on]}
     >
       <Icon name={isOn ? "eye" : "eye-outline"} size={20} color={color} />
-      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.6}>
+      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.1}>
         {LABEL}
       </Text>
     </Touchable>

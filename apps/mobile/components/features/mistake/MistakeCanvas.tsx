@@ -21,7 +21,7 @@ const MAXIMUM_TAP_DURATION = 2000;
 
 interface MistakeCanvasProps {
   task: MistakeTask;
-  /** In drawing units. `undefined` until the learner has answered. */
+  /** In nail units. `undefined` until the learner has answered. */
   tapPoint: Point | undefined;
   onTap: (point: Point) => void;
 }
@@ -55,16 +55,16 @@ export function MistakeCanvas({ task, tapPoint, onTap }: MistakeCanvasProps): Re
       </GestureDetector>
       {tapPoint && size && (
         <>
-          <DoneRightSwitch
-            edge={view === "top" ? "top" : "bottom"}
-            isOn={isDoneRight}
-            onChange={setIsDoneRight}
-          />
           <RevealMarkers
             flawZone={task.flawZone}
             tapPoint={isDoneRight ? undefined : tapPoint}
             viewBox={viewBox}
             size={size}
+          />
+          <DoneRightSwitch
+            edge={view === "top" ? "top" : "bottom"}
+            isOn={isDoneRight}
+            onChange={setIsDoneRight}
           />
         </>
       )}

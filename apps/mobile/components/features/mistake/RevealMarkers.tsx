@@ -1,5 +1,5 @@
 import type { MistakeTask } from "@halfmoon/content";
-import { calculateMistakeScore, PASSING_SCORE, type Point } from "@halfmoon/engine";
+import { calculateMistakeScore, clampValue, PASSING_SCORE, type Point } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -17,14 +17,10 @@ const TAP_LABEL_GAP = TAP_RADIUS + spacing.xs;
 
 interface RevealMarkersProps {
   flawZone: MistakeTask["flawZone"];
-  /** In drawing units. `undefined` shows the zone alone. */
+  /** In nail units. `undefined` shows the zone alone. */
   tapPoint: Point | undefined;
   viewBox: ViewBox;
   size: Size;
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 function getCircleFrame({ x, y }: Point, circleRadius: number): ViewStyle {

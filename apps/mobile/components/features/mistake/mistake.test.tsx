@@ -65,7 +65,7 @@ test.each([SMALL_CANVAS, LARGE_CANVAS])(
   },
 );
 
-test("stores the tap in drawing units", async () => {
+test("stores the tap in nail units", async () => {
   const services = await openTask();
   await tapDrawingPoint(NAIL_CENTER);
   const [{ answer }] = await listAttempts(services);

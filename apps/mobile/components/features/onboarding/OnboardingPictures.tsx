@@ -1,28 +1,19 @@
 import { type ExperienceLevel, getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Circle, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { BareNail } from "@/components/drawing/BareNail";
 import { Drawing } from "@/components/drawing/Drawing";
+import { HalfMoonLayers } from "@/components/drawing/HalfMoonLayers";
 import { HAND_VIEW_BOX, Hand } from "@/components/drawing/Hand";
 import { Nail, NailFill } from "@/components/drawing/Nail";
 import { NailSwatch } from "@/components/drawing/NailSwatch";
 import { radius } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
-const ROSE = "#b8506e";
 const BLUSH = "#f0c4c0";
 const IVORY = "#fffaf4";
 const SWATCH_HEIGHT = 52;
-
-function HalfMoonLayers(): ReactNode {
-  return (
-    <>
-      <NailFill fill={ROSE} />
-      <Circle cy={4} r={42} fill={IVORY} />
-    </>
-  );
-}
 
 function FrenchLayers(): ReactNode {
   return (

@@ -12,13 +12,13 @@ import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { IconTile } from "@/components/ui/Tile";
 import { useServices } from "@/services/services";
-import { type OnboardingAnswers, useSaveOnboarding } from "@/state/profile";
+import { type OnboardingChoices, useSaveOnboarding } from "@/state/profile";
 import { LevelPicture, WelcomePicture } from "./OnboardingPictures";
 import { GOAL_OPTIONS, LEVEL_OPTIONS } from "./questions";
 
 interface OnboardingScreenProps {
   /** The current answers, when onboarding is redone. */
-  initialAnswers?: OnboardingAnswers;
+  initialAnswers?: OnboardingChoices;
   /** Leaves a redone onboarding, after saving or cancelling. */
   onLeave?: () => void;
 }

@@ -9,6 +9,7 @@ import { radius, spacing } from "@/theme/tokens";
 import { AREA_PRESENTATIONS } from "../task/areas";
 import { MultipleChoice } from "../task/MultipleChoice";
 import { TaskCanvas } from "../task/TaskFrame";
+import { MEDICAL_DISCLAIMER } from "../tips/MedicalDisclaimer";
 
 export function PrepCaseView({ prepCase }: { prepCase: PrepCase }): ReactNode {
   return (
@@ -43,8 +44,7 @@ export function PrepCaseView({ prepCase }: { prepCase: PrepCase }): ReactNode {
             message={prepCase.safetyNote}
           />
           <Text variant="secondary" color="textSecondary">
-            This is general education, not medical advice. Take any skin reaction to a
-            dermatologist.
+            {MEDICAL_DISCLAIMER}
           </Text>
         </>
       }

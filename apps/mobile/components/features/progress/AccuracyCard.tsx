@@ -42,7 +42,7 @@ function PracticeLink({ area, shapeError }: PracticeLinkProps): ReactNode {
       <ListRow
         leading={<IconTile icon="locate-outline" tone={tone} />}
         title={describeShapeError(shapeError)}
-        subtitle={`${shapeError.count} times lately. Practice it.`}
+        subtitle={`${shapeError.count} times lately. Work on it.`}
         onPress={() => router.navigate(`/task/${shapeError.taskId}`)}
       />
     );

@@ -1,12 +1,15 @@
 import type { TaskType } from "@halfmoon/content";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Trends } from "@/state/trends";
 import { radius, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { TRAINER_TYPES } from "../task/areas";
+
+/** Above this scale, the four names no longer fit one row. */
+const LARGE_FONT_SCALE = 1.2;
 
 const SHORT_NAMES: Record<TaskType, string> = {
   shape: "Shapes",
@@ -24,6 +27,7 @@ interface AreaPickerProps {
 /** Shows every area's current score, and selects the one to chart. */
 export function AreaPicker({ accuracy, selectedArea, onSelect }: AreaPickerProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label="Skill area" style={styles.picker}>
       {TRAINER_TYPES.map((area) => {
@@ -37,7 +41,7 @@ export function AreaPicker({ accuracy, selectedArea, onSelect }: AreaPickerProps
             label={`${SHORT_NAMES[area]}, ${score ?? "no score yet"}`}
             aria-checked={isSelected}
             onPress={() => onSelect(area)}
-            style={[styles.area, isSelected && styles.selected]}
+            style={[styles.area, isTextLarge && styles.wideArea, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? "background" : "textSecondary"}>
               {SHORT_NAMES[area]}
@@ -57,10 +61,12 @@ const themedStyles = createThemedStyles((colors) => ({
   area: {
     flexGrow: 1,
     minWidth: "22%",
+    paddingHorizontal: spacing.xs,
     alignItems: "center",
     paddingVertical: spacing.xs + 2,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
+  wideArea: { minWidth: "45%" },
   selected: { backgroundColor: colors.textPrimary },
 }));

@@ -1,4 +1,5 @@
 import type { BadgeId } from "@halfmoon/content";
+import { clampValue } from "@halfmoon/engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BadgeEmblem } from "@/components/drawing/BadgeEmblem";
@@ -53,7 +54,7 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }): React
   const [openBadgeId, setOpenBadgeId] = useState<BadgeId>();
   const openBadge = badges.find(({ id }) => id === openBadgeId);
   const earnedCount = badges.filter(({ earnedDate }) => earnedDate !== null).length;
-  const columnCount = Math.max(2, Math.min(4, Math.floor(width / (COLUMN_WIDTH * fontScale))));
+  const columnCount = clampValue(Math.floor(width / (COLUMN_WIDTH * fontScale)), 2, 4);
   return (
     <>
       <SectionHeader title="Badges" detail={`${earnedCount} of ${badges.length}`} />

@@ -1,4 +1,4 @@
-import { articles, type SelfCheckItem, selfCheckItems } from "@halfmoon/content";
+import { findArticle, type SelfCheckItem, selfCheckItems } from "@halfmoon/content";
 import { router } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,19 +10,17 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { Ticks } from "@/state/ticks";
+import type { SetTicked } from "@/state/ticks";
 import { spacing } from "@/theme/tokens";
-
-type SetTicked = Ticks<string>["setTicked"];
 
 interface SelfCheckRowProps {
   item: SelfCheckItem;
   isTicked: boolean;
-  setTicked: SetTicked;
+  setTicked: SetTicked<string>;
 }
 
 function SelfCheckRow({ item, isTicked, setTicked }: SelfCheckRowProps): ReactNode {
-  const article = articles.find(({ id }) => id === item.articleId);
+  const article = findArticle(item.articleId);
   return (
     <View style={styles.row}>
       <Touchable
@@ -54,7 +52,7 @@ function SelfCheckRow({ item, isTicked, setTicked }: SelfCheckRowProps): ReactNo
 
 interface SelfCheckProps {
   tickedIds: readonly string[];
-  setTicked: SetTicked;
+  setTicked: SetTicked<string>;
 }
 
 export function SelfCheck({ tickedIds, setTicked }: SelfCheckProps): ReactNode {

@@ -5,9 +5,10 @@ import {
   type Progress,
 } from "@halfmoon/engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
+import { formatNumber } from "@/components/ui/formatNumber";
 import { Icon } from "@/components/ui/Icon";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Text } from "@/components/ui/Text";
@@ -16,26 +17,27 @@ import { spacing } from "@/theme/tokens";
 import { WeekStrip } from "./WeekStrip";
 
 function LevelRow({ xp }: { xp: number }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { level, nextLevel, fraction } = getXpLevelProgress(xp);
   const nextStep = nextLevel
-    ? `${nextLevel.minimumXp - xp} XP to ${nextLevel.name}`
+    ? `${formatNumber(nextLevel.minimumXp - xp)} XP to ${nextLevel.name}`
     : "The top level";
   return (
     <View
       accessible
       role="img"
-      aria-label={`${level.name}, ${xp} XP. ${nextStep}`}
+      aria-label={`${level.name}, ${formatNumber(xp)} XP. ${nextStep}`}
       style={styles.level}
     >
       <ProgressRing fraction={fraction} size={80}>
         <Text variant={xp < 10_000 ? "subheading" : "bodyStrong"} maxFontSizeMultiplier={1.1}>
-          {xp}
+          {formatNumber(xp)}
         </Text>
         <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.1} style={styles.unit}>
           XP
         </Text>
       </ProgressRing>
-      <View style={styles.levelText}>
+      <View style={[styles.levelText, { flexBasis: 140 * fontScale }]}>
         <Text variant="heading">{level.name}</Text>
         <Text variant="secondary" color="textSecondary">
           {nextStep}
@@ -67,7 +69,9 @@ export function SummaryCard({ progress, practicedDates }: SummaryCardProps): Rea
             color={streakColor}
             style={styles.streakText}
           >
-            {streak > 0 ? `${streak}-day streak` : "Finish a session to start a streak"}
+            {streak > 0
+              ? `${formatNumber(streak)}-day streak`
+              : "Finish a session to start a streak"}
           </Text>
         </View>
         {streak > 0 && practicedDates && (
@@ -82,8 +86,8 @@ export function SummaryCard({ progress, practicedDates }: SummaryCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  level: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  levelText: { flex: 1 },
+  level: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.lg },
+  levelText: { flexGrow: 1 },
   unit: { marginTop: -spacing.xs },
   weekHeader: {
     flexDirection: "row",

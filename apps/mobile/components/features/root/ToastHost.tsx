@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { dismissToast, type Toast, useToastStore } from "@/state/toasts";
-import { durations, radius, spacing } from "@/theme/tokens";
+import { durations, radius, shadows, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
 const VISIBLE_MILLISECONDS = 3500;
@@ -73,7 +73,7 @@ const themedStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: "0 6px 20px rgba(40, 24, 20, 0.16)",
+    boxShadow: shadows.raised,
   },
   message: { flexShrink: 1 },
 }));

@@ -1,10 +1,11 @@
 import { articles, brushDrills, colorRounds, designs } from "@halfmoon/content";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { createBackupBytes } from "@/test/backup";
 import { createEntry, readDraft } from "@/test/diary";
 import { createOnboardedServices, flushUpdates, pressControl, renderApp } from "@/test/renderApp";
 import { createTestServices } from "@/test/testServices";
-import { createBackupBytes, createSeededServices, readAllRows } from "@/test/userData";
+import { createSeededServices, readAllRows } from "@/test/userData";
 
 const [COLOR_ROUND] = colorRounds;
 

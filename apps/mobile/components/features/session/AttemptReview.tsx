@@ -4,6 +4,7 @@ import {
   type Attempt,
   calculateTaskXp,
   evaluateShapeParameters,
+  selectFaults,
 } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -12,7 +13,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/tokens";
 import { MistakeExplanation } from "../mistake/MistakeExplanation";
-import { ShapeExplanations, selectFaults } from "../shape/ShapeExplanations";
+import { ShapeExplanations } from "../shape/ShapeExplanations";
 import { AreaTile } from "../task/AreaTile";
 import { ArticleLink } from "../task/ArticleLink";
 import { AREA_PRESENTATIONS } from "../task/areas";

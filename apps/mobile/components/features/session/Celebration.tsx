@@ -2,10 +2,12 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
-import { Circle, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { Drawing } from "@/components/drawing/Drawing";
+import { HalfMoonLayers } from "@/components/drawing/HalfMoonLayers";
 import { HAND_VIEW_BOX, Hand } from "@/components/drawing/Hand";
-import { Nail, NailFill } from "@/components/drawing/Nail";
+import { Nail } from "@/components/drawing/Nail";
+import { buildSparklePath } from "@/components/drawing/paths";
 import { useSkinTone } from "@/state/preferences";
 import { durations, radius } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
@@ -22,16 +24,12 @@ const SPARKLES = [
   { x: 335, y: -170, size: 11 },
 ];
 
-const SPARKLE_PATH = SPARKLES.map(
-  ({ x, y, size }) =>
-    `M${x} ${y - size}Q${x} ${y} ${x + size} ${y}Q${x} ${y} ${x} ${y + size}Q${x} ${y} ${x - size} ${y}Q${x} ${y} ${x} ${y - size}Z`,
-).join("");
+const SPARKLE_PATH = SPARKLES.map(({ x, y, size }) => buildSparklePath(x, y, size)).join("");
 
 function renderHalfMoonNail(polishHex: string): ReactNode {
   return (
     <Nail geometry={GEOMETRY}>
-      <NailFill fill={polishHex} />
-      <Circle cy={4} r={42} fill="#fffaf4" />
+      <HalfMoonLayers polishHex={polishHex} />
     </Nail>
   );
 }

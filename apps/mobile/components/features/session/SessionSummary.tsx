@@ -1,5 +1,6 @@
 import { badges } from "@halfmoon/content";
 import {
+  calculateMean,
   calculateSessionXp,
   type DateKey,
   getCurrentStreak,
@@ -14,6 +15,7 @@ import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { formatNumber } from "@/components/ui/formatNumber";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
@@ -58,7 +60,7 @@ function SummaryContent({
 }): ReactNode {
   const xp = calculateSessionXp(session, attempts);
   const streak = getCurrentStreak(progress, useToday());
-  const meanScore = attempts.reduce((sum, { score }) => sum + score, 0) / attempts.length;
+  const meanScore = calculateMean(attempts.map(({ score }) => score));
   const newBadges = badges.filter(({ id }) => badgeIds.includes(id));
   useAnnouncement(`Session complete. ${xp} XP earned.`);
   // The summary lists the new badges itself, and their toasts would cover it.
@@ -79,7 +81,7 @@ function SummaryContent({
         <View role="list" style={styles.statistics}>
           <Statistic value={`+${xp}`} label="XP" color="accent" />
           <Statistic value={`${Math.round(meanScore)}%`} label="accuracy" color="textPrimary" />
-          <Statistic value={String(streak)} label="day streak" color="warning" />
+          <Statistic value={formatNumber(streak)} label="day streak" color="warning" />
         </View>
       </Card>
       {newBadges.map(({ id, name, rule }) => (

@@ -43,7 +43,7 @@ const TOPICS: Topic[] = [
 export function AboutScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="About" />}>
-      <View style={styles.masthead}>
+      <View style={styles.header}>
         <Tile tone="accent" size={80}>
           <LevelPicture level="confident" />
         </Tile>
@@ -72,7 +72,7 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  masthead: { alignItems: "center", paddingVertical: spacing.md },
+  header: { alignItems: "center", paddingVertical: spacing.md },
   name: { marginTop: spacing.md },
   topicHeader: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { formatNumber } from "@/components/ui/formatNumber";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { RowCounts, UserTableName } from "@/storage/tables/snapshot";
@@ -20,7 +21,7 @@ export function BackupContents({ rowCounts }: { rowCounts: RowCounts }): ReactNo
         <View key={tableName} accessible style={styles.row}>
           <Icon name={icon} color="accent" />
           <Text style={styles.label}>{label}</Text>
-          <Text variant="bodyStrong">{rowCounts[tableName].toLocaleString("en-US")}</Text>
+          <Text variant="bodyStrong">{formatNumber(rowCounts[tableName])}</Text>
         </View>
       ))}
       <Text variant="secondary" color="textSecondary">

@@ -1,4 +1,4 @@
-import { formatDateKey, type Profile, toDateKey } from "@halfmoon/engine";
+import { formatInstant, type Profile } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +12,7 @@ import { LevelPicture } from "../onboarding/OnboardingPictures";
 import { GOAL_OPTIONS, LEVEL_OPTIONS } from "../onboarding/questions";
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
-  const startMonth = formatDateKey(toDateKey(new Date(profile.createdAt)), "MMM YYYY");
+  const startMonth = formatInstant(profile.createdAt, "MMM YYYY");
   return (
     <Card variant="list">
       <View style={styles.summary}>
@@ -31,7 +31,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
       </View>
       <Divider />
       <ListRow
-        title="Redo onboarding"
+        title="Change level and goals"
         subtitle="Your history stays"
         leading={<IconTile icon="refresh-outline" tone="secondaryAccent" />}
         onPress={() => router.navigate("/redo-onboarding")}

@@ -44,7 +44,7 @@ function TimeForm({ initialTime, onSave }: TimeFormProps): ReactNode {
 export function ReminderCard({ profile }: { profile: Profile }): ReactNode {
   const { openSystemSettings } = useServices();
   const changeReminder = useChangeReminder();
-  const isRefused = useReminderPermissionStore((permission) => permission.isRefused);
+  const isDenied = useReminderPermissionStore((permission) => permission.isDenied);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pendingChanges = changeReminder.isPending ? changeReminder.variables : {};
   const { reminderOn, reminderTime } = { ...profile, ...pendingChanges };
@@ -80,7 +80,7 @@ export function ReminderCard({ profile }: { profile: Profile }): ReactNode {
           <TimeForm initialTime={time} onSave={saveTime} />
         </Sheet>
       </Card>
-      {isRefused && !reminderOn && (
+      {isDenied && !reminderOn && (
         <ErrorNotice
           message="Notifications are off for Halfmoon. Allow them in your phone’s settings, then turn the reminder on."
           action={{ label: "Open phone settings", onPress: () => void openSystemSettings() }}

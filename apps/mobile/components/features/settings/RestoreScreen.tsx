@@ -1,4 +1,4 @@
-import { formatDateKey, toDateKey } from "@halfmoon/engine";
+import { formatInstant } from "@halfmoon/engine";
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { goBack } from "@/components/layout/goBack";
@@ -63,7 +63,7 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
   const restoreBackup = useRestoreBackup();
   const isOnboarded = usePreferenceStore((preferences) => preferences.isOnboarded);
   const { createdAt, rowCounts } = backup.manifest;
-  const backupDate = formatDateKey(toDateKey(new Date(createdAt)), DATE_TEMPLATE);
+  const backupDate = formatInstant(createdAt, DATE_TEMPLATE);
 
   if (restoreBackup.isSuccess) return <Completion backupDate={backupDate} rowCounts={rowCounts} />;
 
@@ -93,7 +93,7 @@ function Confirmation({ backup, onChooseAnother }: ConfirmationProps): ReactNode
           title={`Backup from ${backupDate}`}
           message={
             isOnboarded
-              ? "It replaces everything now in Halfmoon on this phone. This can’t be undone."
+              ? "This can’t be undone. It replaces everything now in Halfmoon on this phone."
               : "The file is complete and ready to restore."
           }
         />

@@ -1,4 +1,4 @@
-import type { SkinTone } from "@halfmoon/content";
+import { SKIN_TONES, type SkinTone } from "@halfmoon/content";
 import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -6,7 +6,6 @@ import { G } from "react-native-svg";
 import { Drawing } from "@/components/drawing/Drawing";
 import { Finger } from "@/components/drawing/Finger";
 import { Nail, NailFill } from "@/components/drawing/Nail";
-import { SKIN_TONES } from "@/components/drawing/skinTones";
 import { radius } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 

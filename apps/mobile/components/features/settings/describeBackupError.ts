@@ -1,6 +1,13 @@
 import { BackupError, type BackupProblem } from "@/backup/BackupError";
+import {
+  MAXIMUM_PHOTO_COUNT,
+  MAXIMUM_PHOTO_SIZE,
+  MAXIMUM_RECORDS_SIZE,
+  MEGABYTE,
+} from "@/backup/format";
+import { formatNumber } from "@/components/ui/formatNumber";
 
-const LIMITS = "10,000 photos, 20 MB a photo and 50 MB of records";
+const LIMITS = `${formatNumber(MAXIMUM_PHOTO_COUNT)} photos, ${MAXIMUM_PHOTO_SIZE / MEGABYTE} MB a photo and ${MAXIMUM_RECORDS_SIZE / MEGABYTE} MB of records`;
 
 const SAVE_MESSAGES: Partial<Record<BackupProblem, string>> = {
   tooLarge: `Your diary is too big for one backup, which holds up to ${LIMITS}.`,

@@ -2,7 +2,6 @@ import type { ShapeTask, ShapeValues } from "@halfmoon/content";
 import {
   buildNailProfile,
   convertToNailGeometry,
-  formatPoint,
   getApexDistance,
   type NailProfile,
 } from "@halfmoon/engine";
@@ -14,6 +13,7 @@ import { AnimatedPath } from "@/components/drawing/AnimatedPath";
 import { Drawing } from "@/components/drawing/Drawing";
 import { useDefinition } from "@/components/drawing/gradients";
 import { NAIL_EDGE_PROPS } from "@/components/drawing/nailShading";
+import { buildCirclePath } from "@/components/drawing/paths";
 import { ProfileShadeGradient, SideFinger } from "@/components/drawing/SideView";
 import { Text } from "@/components/ui/Text";
 import { useSkinTone } from "@/state/preferences";
@@ -23,7 +23,7 @@ import { createThemedStyles, useStyles, useTheme } from "@/theme/useTheme";
 const VIEW_BOX = { x: -70, y: -42, width: 322, height: 116 };
 const APEX_MARKER_RADIUS = 8;
 
-function buildProfileOf(values: ShapeValues): NailProfile {
+function buildShapeProfile(values: ShapeValues): NailProfile {
   "worklet";
   return buildNailProfile({
     length: convertToNailGeometry(values).length,
@@ -33,10 +33,8 @@ function buildProfileOf(values: ShapeValues): NailProfile {
 
 function buildApexMarker(values: ShapeValues): string {
   "worklet";
-  const { apex } = buildProfileOf(values);
-  const arc = `a${APEX_MARKER_RADIUS} ${APEX_MARKER_RADIUS} 0 1 0`;
-  const diameter = 2 * APEX_MARKER_RADIUS;
-  return `M${formatPoint({ x: apex.x - APEX_MARKER_RADIUS, y: apex.y })}${arc} ${diameter} 0${arc} ${-diameter} 0Z`;
+  const { apex } = buildShapeProfile(values);
+  return buildCirclePath(apex.x, apex.y, APEX_MARKER_RADIUS);
 }
 
 interface LiveSideViewProps {
@@ -52,8 +50,8 @@ export function LiveSideView({ task, values, isCompact }: LiveSideViewProps): Re
   const { colors } = useTheme();
   const skinTone = useSkinTone();
   const shade = useDefinition();
-  const profileProps = useAnimatedProps(() => ({ d: buildProfileOf(values.get()).path }));
-  const glossProps = useAnimatedProps(() => ({ d: buildProfileOf(values.get()).glossPath }));
+  const profileProps = useAnimatedProps(() => ({ d: buildShapeProfile(values.get()).path }));
+  const glossProps = useAnimatedProps(() => ({ d: buildShapeProfile(values.get()).glossPath }));
   const markerProps = useAnimatedProps(() => ({ d: buildApexMarker(values.get()) }));
   return (
     <View style={[styles.card, isCompact ? styles.compact : styles.tall]}>

@@ -1,5 +1,5 @@
 import type { ShapeTask, ShapeValues } from "@halfmoon/content";
-import { calculateShapeAccuracy, evaluateShapeParameters } from "@halfmoon/engine";
+import { calculateShapeAccuracy, evaluateShapeParameters, selectFaults } from "@halfmoon/engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -10,7 +10,6 @@ import { useTaskRun } from "../task/TaskRun";
 import { LiveSideView } from "./LiveSideView";
 import { ShapeComparison } from "./ShapeComparison";
 import { ShapeEditor } from "./ShapeEditor";
-import { selectFaults } from "./ShapeExplanations";
 import { ShapeResult } from "./ShapeResult";
 
 /** Below this window height the side view moves beside the button, to leave the nail more room. */

@@ -3,10 +3,6 @@ import type { ReactNode } from "react";
 import { Strong, Text } from "@/components/ui/Text";
 import { PARAMETER_TEXT } from "./parameterText";
 
-export function selectFaults(results: ParameterResult[]): ParameterResult[] {
-  return results.filter(({ explanation }) => explanation !== undefined);
-}
-
 /** One numbered paragraph per fault. A fault that repeats an earlier one refers back to it. */
 export function ShapeExplanations({ faults }: { faults: ParameterResult[] }): ReactNode {
   return faults.map(({ parameter, explanation }, index) => {

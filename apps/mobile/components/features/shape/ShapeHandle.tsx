@@ -1,4 +1,5 @@
 import type { ShapeParameter, ShapeValues } from "@halfmoon/content";
+import { clampValue } from "@halfmoon/engine";
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
@@ -10,12 +11,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { durations, radius, sizes } from "@/theme/tokens";
+import { durations, radius } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
-import { type EditorLayout, getDragTravel, getHandleCenter } from "./editorLayout";
+import { type EditorLayout, getDragTravel, getHandleCenter, HANDLE_SIZE } from "./editorLayout";
 import { describeParameterValue, PARAMETER_TEXT } from "./parameterText";
 
-const HANDLE_SIZE = sizes.touchTarget;
 const SCREEN_READER_STEP = 0.05;
 const SCREEN_READER_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
@@ -26,9 +26,9 @@ const KNOB_ICONS: Record<Exclude<ShapeParameter, "apexY">, IconName> = {
   corner: "scan",
 };
 
-function withParameter(values: ShapeValues, parameter: ShapeParameter, value: number): ShapeValues {
+function setParameter(values: ShapeValues, parameter: ShapeParameter, value: number): ShapeValues {
   "worklet";
-  return { ...values, [parameter]: Math.min(1, Math.max(0, value)) };
+  return { ...values, [parameter]: clampValue(value, 0, 1) };
 }
 
 interface ShapeHandleProps {
@@ -68,7 +68,7 @@ export function ShapeHandle({
       "worklet";
       const { value, position } = dragStart.get();
       const offset = (axis === "x" ? event.absoluteX : event.absoluteY) - position;
-      values.set(withParameter(values.get(), parameter, value + offset / distance));
+      values.set(setParameter(values.get(), parameter, value + offset / distance));
     },
     onFinalize: () => {
       "worklet";
@@ -87,7 +87,7 @@ export function ShapeHandle({
 
   function adjustByStep({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === "increment" ? SCREEN_READER_STEP : -SCREEN_READER_STEP;
-    const nextValues = withParameter(values.get(), parameter, releasedValues[parameter] + step);
+    const nextValues = setParameter(values.get(), parameter, releasedValues[parameter] + step);
     values.set(nextValues);
     setReleasedValues(nextValues);
   }

@@ -1,5 +1,6 @@
 import type { ShapeGuide } from "@halfmoon/content";
 import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { spacing } from "@/theme/tokens";
 import { TaskCanvas, TaskFrame } from "../task/TaskFrame";
@@ -19,16 +20,25 @@ export function ShapeIntroduction({
       eyebrow="New shape"
       title={`Meet the ${SHAPE_NAMES[guide.shape].toLowerCase()}`}
       prompt={guide.summary}
-      actions={
-        <>
-          <ShapeFeatures guide={guide} />
-          <Button label="Try it" onPress={onContinue} style={{ marginTop: spacing.sm }} />
-        </>
-      }
+      actions={<Button label="Try it" onPress={onContinue} />}
     >
       <TaskCanvas>
         <ShapePicture shape={guide.shape} />
       </TaskCanvas>
+      <ScrollView
+        style={styles.features}
+        contentContainerStyle={styles.featuresContent}
+        bounces={false}
+        persistentScrollbar
+        tabIndex={0}
+      >
+        <ShapeFeatures guide={guide} />
+      </ScrollView>
     </TaskFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  features: { flexGrow: 0, maxHeight: "55%" },
+  featuresContent: { gap: spacing.sm, paddingVertical: spacing.xs },
+});

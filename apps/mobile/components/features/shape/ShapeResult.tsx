@@ -1,4 +1,10 @@
-import { PASSING_SCORE, type ParameterResult } from "@halfmoon/engine";
+import {
+  NEAR_PASSING_SCORE,
+  PASSING_SCORE,
+  type ParameterResult,
+  STEADY_HAND_SCORE,
+  selectFaults,
+} from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/ui/Card";
@@ -8,12 +14,16 @@ import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/tokens";
 import { ResultPanel } from "../task/ResultPanel";
 import { PARAMETER_TEXT } from "./parameterText";
-import { ShapeExplanations, selectFaults } from "./ShapeExplanations";
+import { ShapeExplanations } from "./ShapeExplanations";
+
+/** Above this scale, the name and the verdict fill the row. */
+const MAXIMUM_BAR_FONT_SCALE = 1.4;
+const EXACT_ERROR_THRESHOLD = 0.15;
 
 function getVerdict(score: number): string {
-  if (score >= 95) return "Beautifully shaped";
+  if (score >= STEADY_HAND_SCORE) return "Beautifully shaped";
   if (score >= PASSING_SCORE) return "Well shaped";
-  return score >= 50 ? "Getting close" : "Not there yet";
+  return score >= NEAR_PASSING_SCORE ? "Getting close" : "Not there yet";
 }
 
 function getParameterVerdict({
@@ -23,11 +33,12 @@ function getParameterVerdict({
   explanation,
 }: ParameterResult): string {
   if (explanation !== undefined) return PARAMETER_TEXT[parameter][direction];
-  return error <= 0.15 ? "Spot on" : "Close";
+  return error <= EXACT_ERROR_THRESHOLD ? "Spot on" : "Close";
 }
 
 function ParameterRow({ result }: { result: ParameterResult }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const hasBar = fontScale <= MAXIMUM_BAR_FONT_SCALE;
   const { name } = PARAMETER_TEXT[result.parameter];
   const tone = result.explanation === undefined ? "success" : "error";
   const verdict = getParameterVerdict(result);
@@ -42,12 +53,14 @@ function ParameterRow({ result }: { result: ParameterResult }): ReactNode {
       <Text variant="secondary" style={{ minWidth: 66 * fontScale }}>
         {name}
       </Text>
-      <ProgressBar fraction={Math.max(0.03, accuracy)} tone={tone} style={styles.bar} />
+      {hasBar && (
+        <ProgressBar fraction={Math.max(0.03, accuracy)} tone={tone} style={styles.fill} />
+      )}
       <Text
         variant="secondary"
         color={tone}
         align="right"
-        style={[styles.verdict, { minWidth: 84 * fontScale }]}
+        style={hasBar ? [styles.verdict, { minWidth: 84 * fontScale }] : styles.fill}
       >
         {verdict}
       </Text>
@@ -91,7 +104,7 @@ export function ShapeResult({ results, ...panelProps }: ShapeResultProps): React
 const styles = StyleSheet.create({
   rows: { gap: spacing.xs },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  bar: { flex: 1 },
+  fill: { flex: 1 },
   verdict: { flexShrink: 1 },
   explanations: { gap: spacing.sm, padding: spacing.md },
 });

@@ -4,11 +4,11 @@ import fc from "fast-check";
 import { buildGlossPath } from "@/components/drawing/nailShading";
 import { convertToDrawingPoint } from "@/components/drawing/viewBoxMapping";
 import { findNonWorkletCaptures } from "@/test/worklets";
+import { PROPERTY_OPTIONS } from "../../../../../packages/engine/test/propertyOptions";
 import { calculateEditorLayout, getDragTravel, getHandleCenter } from "./editorLayout";
 import { buildCornerTrack, buildLeaderLines } from "./leaderLines";
 
 const PARAMETERS = ["sideL", "sideR", "length", "apexY", "corner"];
-const PROPERTY_OPTIONS = { seed: 20_260_610, numRuns: 500 };
 const fraction = fc.double({ min: 0, max: 1, noNaN: true });
 const anyValues = fc.record(
   Object.fromEntries(PARAMETERS.map((parameter) => [parameter, fraction])),
@@ -36,7 +36,7 @@ test("no two 44 pt targets overlap", () => {
           ),
       ),
     ),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 
@@ -47,7 +47,7 @@ test("every target stays inside the canvas", () => {
         ({ x, y }) => Math.min(x, y, size.width - x, size.height - y) >= 21,
       ),
     ),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 
@@ -62,7 +62,7 @@ test("a side handle's target stays clear of the nail's edge", () => {
         22
       );
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 
@@ -76,7 +76,7 @@ test("one tolerance is at least 20 pt of finger travel", () => {
           20,
       ),
     ),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
   );
 });
 

@@ -17,7 +17,7 @@ export interface EditorLayout extends ViewBoxMapping {
   trackLength: number;
 }
 
-const HANDLE_SIZE = sizes.touchTarget;
+export const HANDLE_SIZE = sizes.touchTarget;
 const HANDLE_MARGIN = HANDLE_SIZE / 2 + 2;
 const SIDE_HANDLE_DROP = 14;
 /** Room for the length handle above the longest nail. */

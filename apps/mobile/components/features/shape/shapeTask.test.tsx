@@ -146,12 +146,17 @@ describe("on a phone", () => {
     expect(nearestScreen.props.gestureEnabled).toBe(false);
   });
 
-  test("the drag callbacks call only worklets", async () => {
+  test("onUpdate calls only worklets", async () => {
     await openTask();
     await openShapeEditor();
-    const { onBegin, onUpdate } = getByGestureTestId("handle-length").config;
+    const { onUpdate } = getByGestureTestId("handle-length").config;
     expect(findNonWorkletCaptures(onUpdate)).toEqual([]);
-    expect(onBegin.__workletHash).toBeDefined();
+  });
+
+  test("onBegin is a worklet", async () => {
+    await openTask();
+    await openShapeEditor();
+    expect(getByGestureTestId("handle-length").config.onBegin.__workletHash).toBeDefined();
   });
 
   test("the result uses only portable SVG", async () => {

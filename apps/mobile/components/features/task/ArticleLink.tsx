@@ -1,4 +1,4 @@
-import { articles } from "@halfmoon/content";
+import { findArticle } from "@halfmoon/content";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Icon } from "@/components/ui/Icon";
@@ -9,7 +9,7 @@ import { createThemedStyles, useStyles } from "@/theme/useTheme";
 
 export function ArticleLink({ articleId }: { articleId: string }): ReactNode {
   const styles = useStyles(themedStyles);
-  const article = articles.find(({ id }) => id === articleId);
+  const article = findArticle(articleId);
   if (!article) return null;
 
   const label = `Read: ${article.title}`;

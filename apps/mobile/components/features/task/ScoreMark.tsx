@@ -1,4 +1,4 @@
-import { PASSING_SCORE } from "@halfmoon/engine";
+import { NEAR_PASSING_SCORE, PASSING_SCORE } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { Icon } from "@/components/ui/Icon";
 import { ProgressRing } from "@/components/ui/ProgressRing";
@@ -8,7 +8,7 @@ import type { Tone } from "@/theme/colors";
 
 export function getScoreTone(score: number): Tone {
   if (score >= PASSING_SCORE) return "success";
-  return score >= 50 ? "warning" : "error";
+  return score >= NEAR_PASSING_SCORE ? "warning" : "error";
 }
 
 /** A graded score, counting up inside a ring. */

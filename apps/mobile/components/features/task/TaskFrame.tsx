@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { ScrollView, type ScrollViewInstance, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/components/layout/goBack";
 import { StepHeader } from "@/components/layout/StepHeader";
@@ -31,6 +31,7 @@ export function TaskFrame({
 }: TaskFrameProps): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  const headingRef = useRef<ScrollViewInstance>(null);
   const { position } = useTaskRun();
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
@@ -40,15 +41,18 @@ export function TaskFrame({
       />
       {!result && (
         <ScrollView
+          ref={headingRef}
+          onContentSizeChange={() => headingRef.current?.flashScrollIndicators()}
           style={styles.heading}
           contentContainerStyle={styles.headingContent}
           bounces={false}
+          persistentScrollbar
           tabIndex={0}
         >
-          <Text variant="eyebrow" color="accent">
+          <Text variant="eyebrow" color="accent" maxFontSizeMultiplier={1.2}>
             {eyebrow}
           </Text>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
           {prompt !== undefined && <Text color="textSecondary">{prompt}</Text>}
@@ -60,6 +64,7 @@ export function TaskFrame({
           style={[styles.actions, { marginBottom: insets.bottom }]}
           contentContainerStyle={styles.actionsContent}
           bounces={false}
+          persistentScrollbar
         >
           {actions}
         </ScrollView>
@@ -73,7 +78,7 @@ interface TaskCanvasProps {
   children: ReactNode;
 }
 
-/** The rounded ground of a scene's drawing. */
+/** The rounded background of a scene's drawing. */
 export function TaskCanvas({ onLayout, children }: TaskCanvasProps): ReactNode {
   return (
     <View testID="task-canvas" onLayout={onLayout} style={useStyles(themedStyles).canvas}>

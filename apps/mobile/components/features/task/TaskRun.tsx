@@ -44,7 +44,9 @@ export function TaskRun({
 }: TaskRunProps): ReactNode {
   const { clock, createId, haptics } = useServices();
   const { mutateAsync: saveAttempt, isError: hasSaveFailed } = useRecordAttempt();
-  const save = useRef<{ submission: AttemptSubmission; result: Promise<boolean> }>(undefined);
+  const saveRequest = useRef<{ submission: AttemptSubmission; result: Promise<boolean> }>(
+    undefined,
+  );
   const hasAdvanced = useRef(false);
 
   function startSave(submission: AttemptSubmission): void {
@@ -52,12 +54,12 @@ export function TaskRun({
       () => true,
       () => false,
     );
-    save.current = { submission, result };
+    saveRequest.current = { submission, result };
   }
 
   function submitAnswer(score: number, answer: Answer): void {
     haptics.play(score >= PASSING_SCORE ? "correct" : "incorrect");
-    if (save.current) return;
+    if (saveRequest.current) return;
     const now = clock.getNow();
     startSave({
       attempt: {
@@ -74,12 +76,12 @@ export function TaskRun({
   }
 
   function retrySave(): void {
-    if (save.current) startSave(save.current.submission);
+    if (saveRequest.current) startSave(saveRequest.current.submission);
   }
 
   /** The result shows while the attempt is being written, so leaving waits for that write. */
   async function advanceAfterSave(): Promise<void> {
-    const isSaved = await save.current?.result;
+    const isSaved = await saveRequest.current?.result;
     if (!isSaved || hasAdvanced.current) return;
     hasAdvanced.current = true;
     onNext();

@@ -73,7 +73,7 @@ function NailRow({ picture: { nails } }: { picture: PictureOfKind<"nails"> }): R
             key={label}
             variant="label"
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             style={styles.column}
           >
             {label}

@@ -12,9 +12,10 @@ import { URGENCY_PRESENTATIONS } from "./urgencies";
 
 function HelpBanner({ help }: { help: NonNullable<Symptom["help"]> }): ReactNode {
   const { colors } = useTheme();
-  const { label, icon, ground, labelColor, adviceColor } = URGENCY_PRESENTATIONS[help.urgency];
+  const { label, icon, backgroundColor, labelColor, adviceColor } =
+    URGENCY_PRESENTATIONS[help.urgency];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[backgroundColor] }]}>
       <View style={styles.row}>
         <Icon name={icon} color={labelColor} />
         <Text variant="subheading" color={labelColor} style={styles.fill}>

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from "@halfmoon/engine";
+import { MAXIMUM_QUERY_LENGTH } from "@halfmoon/engine";
 import { type ReactNode, useDeferredValue, useRef, useState } from "react";
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from "react-native";
 import { Screen, screenStyles } from "@/components/layout/Screen";
@@ -38,7 +38,7 @@ export function TipsScreen(): ReactNode {
           value={query}
           onChangeText={changeQuery}
           onFocus={loadSearchIndexes}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAXIMUM_QUERY_LENGTH}
           autoCapitalize="none"
           enterKeyHint="search"
           trailing={

@@ -5,13 +5,13 @@ import type { ColorToken } from "@/theme/colors";
 interface UrgencyPresentation {
   label: string;
   icon: IconName;
-  ground: ColorToken;
+  backgroundColor: ColorToken;
   labelColor: ColorToken;
   adviceColor: ColorToken;
 }
 
 const WARNING_COLORS = {
-  ground: "warningTint",
+  backgroundColor: "warningTint",
   labelColor: "warning",
   adviceColor: "textPrimary",
 } as const;
@@ -20,14 +20,14 @@ export const URGENCY_PRESENTATIONS: Record<Urgency, UrgencyPresentation> = {
   emergency: {
     label: "Get help now",
     icon: "alert-circle",
-    ground: "error",
+    backgroundColor: "error",
     labelColor: "background",
     adviceColor: "background",
   },
   sameDay: {
     label: "See a doctor today",
     icon: "medkit",
-    ground: "errorTint",
+    backgroundColor: "errorTint",
     labelColor: "error",
     adviceColor: "textPrimary",
   },

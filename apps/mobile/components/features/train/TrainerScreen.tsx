@@ -3,7 +3,7 @@ import { countCompleteTasks, PASSING_SCORE, type TaskRecords } from "@halfmoon/e
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { QueryContent } from "@/components/layout/QueryContent";
-import { Screen, screenStyles } from "@/components/layout/Screen";
+import { Screen, useListContentStyle } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Divider } from "@/components/ui/Divider";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -16,6 +16,7 @@ import { AREA_PRESENTATIONS } from "../task/areas";
 import { TaskRow } from "./TaskRow";
 
 function TaskList({ type, taskRecords }: { type: TaskType; taskRecords: TaskRecords }): ReactNode {
+  const contentStyle = useListContentStyle();
   const tasks = getTasksOfType(type);
   const completeCount = countCompleteTasks(tasks, taskRecords);
   const header = (
@@ -24,7 +25,9 @@ function TaskList({ type, taskRecords }: { type: TaskType; taskRecords: TaskReco
       <SectionHeader title="Tasks" detail={`${completeCount} of ${tasks.length} complete`} />
       <ProgressBar fraction={completeCount / tasks.length} tone={AREA_PRESENTATIONS[type].tone} />
       <Text variant="secondary" color="textSecondary">
-        {`Easiest first. Score ${PASSING_SCORE}% or more to complete one.`}
+        {type === "shape"
+          ? `Easiest first. Score ${PASSING_SCORE}% or more to complete one.`
+          : "Easiest first. A right answer completes one."}
       </Text>
     </View>
   );
@@ -32,23 +35,21 @@ function TaskList({ type, taskRecords }: { type: TaskType; taskRecords: TaskReco
     <FlatList
       data={tasks}
       keyExtractor={({ task }) => task.id}
-      renderItem={({ item }) => (
-        <TaskRow typedTask={item} bestScore={taskRecords[item.task.id]?.bestScore} />
-      )}
+      renderItem={({ item }) => <TaskRow typedTask={item} record={taskRecords[item.task.id]} />}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Divider}
       initialNumToRender={type === "shape" ? 5 : 9}
       maxToRenderPerBatch={4}
       windowSize={5}
-      contentContainerStyle={[screenStyles.content, styles.list]}
+      contentContainerStyle={[contentStyle, styles.list]}
     />
   );
 }
 
 export function TrainerScreen({ type }: { type: TaskType }): ReactNode {
   return (
-    <Screen body="fixed" header={<StackHeader title={AREA_PRESENTATIONS[type].name} />}>
-      <QueryContent query={useTaskRecords()}>
+    <Screen body="list" header={<StackHeader title={AREA_PRESENTATIONS[type].name} />}>
+      <QueryContent isInFixedBody query={useTaskRecords()}>
         {(taskRecords) => <TaskList type={type} taskRecords={taskRecords} />}
       </QueryContent>
     </Screen>

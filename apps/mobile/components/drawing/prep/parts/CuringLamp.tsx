@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
-import { Lettering, ShadedPath, SoftSpot, Stroke, WHITE } from "./shapes";
+import { WHITE } from "../../colors";
+import { Lettering, ShadedPath, SoftSpot, Stroke } from "./shapes";
 
 const SHELL =
   "M-156 0Q-172 0 -172 -18C-174 -140 -116 -216 0 -216C116 -216 174 -140 172 -18Q172 0 156 0Z";

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { Ellipse, G, Path, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import {
   buildCylinderStops,
-  buildRoundedRectPath,
   Lettering,
   SHADOW_COLOR,
   ShadedPath,
   SoftSpot,
   STEEL_STOPS,
   Stroke,
-  WHITE,
 } from "./shapes";
 
 const GEL_BOTTLE_BODY =

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { Circle, G, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import {
   buildCylinderStops,
-  buildRoundedRectPath,
   Clipped,
   Lettering,
   ShadedPath,
@@ -10,7 +11,6 @@ import {
   Speckles,
   STEEL_STOPS,
   Stroke,
-  WHITE,
 } from "./shapes";
 
 const HEAD_OUTLINES = {

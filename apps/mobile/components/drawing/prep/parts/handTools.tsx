@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import {
   buildCylinderStops,
-  buildRoundedRectPath,
   Clipped,
   DropShadow,
   Lettering,
@@ -11,7 +12,6 @@ import {
   Speckles,
   STEEL_STOPS,
   Stroke,
-  WHITE,
 } from "./shapes";
 
 const FILE_STYLES = {

@@ -3,10 +3,11 @@ import { getShapeGeometry, type NailGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 import { BareNail } from "../../BareNail";
+import { WHITE } from "../../colors";
 import { Finger } from "../../Finger";
 import { Nail, NailFill } from "../../Nail";
 import { SKIN_PALETTES, type SkinPalette } from "../../skinTones";
-import { Clipped, DropShadow, ShadedPath, SoftSpot, Stroke, WHITE } from "./shapes";
+import { Clipped, DropShadow, ShadedPath, SoftSpot, Stroke } from "./shapes";
 
 export const SHORT_NAIL: NailGeometry = {
   leftTipHalfWidth: 47,

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import {
   buildCylinderStops,
-  buildRoundedRectPath,
   DropShadow,
   SHADOW_COLOR,
   ShadedPath,
   SoftSpot,
   Stroke,
-  WHITE,
 } from "./shapes";
 
 /** A tabletop from `y` downward, wide enough for any canvas. */

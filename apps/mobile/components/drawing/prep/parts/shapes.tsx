@@ -1,10 +1,11 @@
+import { hashToFraction } from "@halfmoon/engine";
 import { createContext, type ReactNode, use } from "react";
 import { ClipPath, Defs, Ellipse, G, Path, Text } from "react-native-svg";
 import { fontFamilies } from "@/theme/tokens";
 import { AxisGradient, CenterGradient, type GradientStop, useDefinition } from "../../gradients";
+import { ROUND_LINE_PROPS } from "../../lineProps";
 
-export const INK = "#32302f";
-export const WHITE = "#ffffff";
+export const TEXT_COLOR = "#32302f";
 export const SHADOW_COLOR = "#3d2226";
 
 export const STEEL_STOPS: GradientStop[] = [
@@ -23,19 +24,6 @@ export function buildCylinderStops(light: string, base: string, dark: string): G
     [0.62, base],
     [1, dark],
   ];
-}
-
-export function buildRoundedRectPath(
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  radius: number,
-): string {
-  const arc = `A${radius} ${radius} 0 0 1`;
-  const right = x + width;
-  const bottom = y + height;
-  return `M${x + radius} ${y}H${right - radius}${arc} ${right} ${y + radius}V${bottom - radius}${arc} ${right - radius} ${bottom}H${x + radius}${arc} ${x} ${bottom - radius}V${y + radius}${arc} ${x + radius} ${y}Z`;
 }
 
 interface ShadedPathProps {
@@ -121,12 +109,10 @@ export function Stroke({
   return (
     <Path
       d={d}
-      fill="none"
+      {...ROUND_LINE_PROPS}
       stroke={color}
       strokeWidth={width}
       strokeOpacity={opacity}
-      strokeLinecap="round"
-      strokeLinejoin="round"
       strokeDasharray={isDashed ? [width * 2.5, width * 3] : undefined}
     />
   );
@@ -163,7 +149,13 @@ interface LetteringProps {
   text: string;
 }
 
-export function Lettering({ x = 0, y, size = 22, color = INK, text }: LetteringProps): ReactNode {
+export function Lettering({
+  x = 0,
+  y,
+  size = 22,
+  color = TEXT_COLOR,
+  text,
+}: LetteringProps): ReactNode {
   const isVisible = use(LetteringVisibilityContext);
   if (!isVisible) return null;
   return (
@@ -178,11 +170,6 @@ export function Lettering({ x = 0, y, size = 22, color = INK, text }: LetteringP
       {text}
     </Text>
   );
-}
-
-/** Returns a repeatable pseudo-random number in [0, 1). */
-function hashToFraction(seed: number): number {
-  return Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
 }
 
 interface SpecklesProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { G } from "react-native-svg";
 import { BitHead, Handpiece } from "../parts/eFile";
-import { INK, ShadedPath, STEEL_STOPS, Stroke } from "../parts/shapes";
+import { ShadedPath, STEEL_STOPS, Stroke, TEXT_COLOR } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const BEND_DEGREES = 15;
@@ -18,7 +18,7 @@ function BentHead({ angle }: { angle: number }): ReactNode {
 function BentBitArtwork(): ReactNode {
   return (
     <G transform="translate(200 176) rotate(52) scale(1.45)">
-      <Stroke d="M0 20V-140" color={INK} width={1.3} opacity={0.55} isDashed />
+      <Stroke d="M0 20V-140" color={TEXT_COLOR} width={1.3} opacity={0.55} isDashed />
       <G opacity={0.22}>
         <BentHead angle={-BEND_DEGREES} />
       </G>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { G } from "react-native-svg";
 import { SideFinger, SideNail } from "../../SideView";
 import { EFile } from "../parts/eFile";
-import { INK, Speckles, Stroke } from "../parts/shapes";
+import { Speckles, Stroke, TEXT_COLOR } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GROOVED_PROFILE = {
@@ -30,7 +30,7 @@ function BitAngleArtwork(): ReactNode {
       <EFile transform="translate(78 -65) rotate(-130)" head="barrel" ring="blue" />
       <Stroke
         d="M64 -22H170M122 -22A66 66 0 0 0 106 -64"
-        color={INK}
+        color={TEXT_COLOR}
         width={1.5}
         opacity={0.65}
         isDashed

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
 import { BitHead, ControlBox, EFile } from "../parts/eFile";
 import { PaperCard, Table } from "../parts/room";
-import { Lettering, SoftSpot, Stroke, WHITE } from "../parts/shapes";
+import { Lettering, SoftSpot, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 function BitSpeedArtwork(): ReactNode {

@@ -1,14 +1,10 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildSparklePath } from "../../paths";
 import { NaturalFinger } from "../parts/hands";
 import { BufferBlock } from "../parts/handTools";
-import { WHITE } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
-
-function buildSparklePath(x: number, y: number, radius: number): string {
-  const center = `Q${x} ${y}`;
-  return `M${x} ${y - radius}${center} ${x + radius} ${y}${center} ${x} ${y + radius}${center} ${x - radius} ${y}${center} ${x} ${y - radius}Z`;
-}
 
 function BuffedNailArtwork(): ReactNode {
   return (

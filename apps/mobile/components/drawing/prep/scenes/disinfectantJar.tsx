@@ -1,17 +1,11 @@
 import type { ReactNode } from "react";
 import { G, Rect } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import { DisinfectantJar, JarLid } from "../parts/containers";
 import { CuticleNippers, CuticlePusher } from "../parts/handTools";
 import { Table } from "../parts/room";
-import {
-  buildCylinderStops,
-  buildRoundedRectPath,
-  Lettering,
-  ShadedPath,
-  SoftSpot,
-  Stroke,
-  WHITE,
-} from "../parts/shapes";
+import { buildCylinderStops, Lettering, ShadedPath, SoftSpot, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 function DisinfectantJarArtwork(): ReactNode {

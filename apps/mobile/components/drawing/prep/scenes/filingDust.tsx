@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { G } from "react-native-svg";
+import { WHITE } from "../../colors";
 import { Finger } from "../../Finger";
 import { EFile } from "../parts/eFile";
 import { PaintedNail } from "../parts/hands";
 import { DeskFan, SurgicalMask, Table } from "../parts/room";
-import { SoftSpot, Speckles, Stroke, WHITE } from "../parts/shapes";
+import { SoftSpot, Speckles, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const DUST_COLOR = "#7d6c6c";

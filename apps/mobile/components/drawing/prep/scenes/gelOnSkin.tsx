@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
+import { WHITE } from "../../colors";
 import { Finger } from "../../Finger";
 import { NAIL_SHADOW_PROPS } from "../../nailShading";
 import { GelBottle, GelBrush } from "../parts/containers";
 import { PaintedNail } from "../parts/hands";
-import { ShadedPath, Stroke, WHITE } from "../parts/shapes";
+import { ShadedPath, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GEL_COLOR = "#6d45b0";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
+import { WHITE } from "../../colors";
 import { GelBottle } from "../parts/containers";
 import { GlovedHand } from "../parts/hands";
-import { ShadedPath, Stroke, WHITE } from "../parts/shapes";
+import { ShadedPath, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GEL_COLOR = "#f0559b";

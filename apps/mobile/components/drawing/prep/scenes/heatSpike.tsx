@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
+import { WHITE } from "../../colors";
 import { SideFinger, SideNail } from "../../SideView";
 import { SKIN_PALETTES } from "../../skinTones";
 import { Table } from "../parts/room";
-import { ShadedPath, SoftSpot, Stroke, WHITE } from "../parts/shapes";
+import { ShadedPath, SoftSpot, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const NATURAL_PROFILE = {

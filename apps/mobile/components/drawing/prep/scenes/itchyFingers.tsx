@@ -2,9 +2,10 @@ import { getShapeGeometry } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
 import { BareNail } from "../../BareNail";
+import { WHITE } from "../../colors";
 import { Hand } from "../../Hand";
 import { Nail } from "../../Nail";
-import { SoftSpot, Stroke, WHITE } from "../parts/shapes";
+import { SoftSpot, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const RASH_COLOR = "#8f2f3f";

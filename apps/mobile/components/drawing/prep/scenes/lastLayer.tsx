@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { G, Path } from "react-native-svg";
+import { WHITE } from "../../colors";
 import { Finger } from "../../Finger";
 import { Nail, NailFill } from "../../Nail";
 import { SKIN_PALETTES } from "../../skinTones";
 import { EFile } from "../parts/eFile";
 import { SHORT_NAIL } from "../parts/hands";
-import { SoftSpot, Speckles, Stroke, WHITE } from "../parts/shapes";
+import { SoftSpot, Speckles, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GEL_COLOR = "#3f6fae";

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import { CuringLamp } from "../parts/CuringLamp";
 import { WholeHand } from "../parts/hands";
 import { PaperCard, Table } from "../parts/room";
-import { buildRoundedRectPath, Lettering, ShadedPath, Stroke, WHITE } from "../parts/shapes";
+import { Lettering, ShadedPath, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 function LedLightArtwork(): ReactNode {

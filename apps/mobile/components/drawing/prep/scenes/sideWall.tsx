@@ -3,7 +3,7 @@ import { G } from "react-native-svg";
 import { Finger } from "../../Finger";
 import { Nail, NailFill } from "../../Nail";
 import { NailFile } from "../parts/handTools";
-import { INK, Speckles, Stroke } from "../parts/shapes";
+import { Speckles, Stroke, TEXT_COLOR } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const GEOMETRY = { leftTipHalfWidth: 40, rightTipHalfWidth: 40, length: 215, cornerRounding: 0.25 };
@@ -38,7 +38,7 @@ function SideWallArtwork(): ReactNode {
       </G>
       <Stroke
         d="M262 146L312 72M261 130L262 146L277 141M297 77L312 72L313 88"
-        color={INK}
+        color={TEXT_COLOR}
         width={3}
         opacity={0.6}
       />

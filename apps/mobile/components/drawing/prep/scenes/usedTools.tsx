@@ -1,15 +1,9 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
+import { WHITE } from "../../colors";
+import { buildRoundedRectPath } from "../../paths";
 import { BufferBlock, CuticlePusher, NailFile, WoodStick } from "../parts/handTools";
-import {
-  buildRoundedRectPath,
-  DropShadow,
-  Lettering,
-  SoftSpot,
-  Speckles,
-  Stroke,
-  WHITE,
-} from "../parts/shapes";
+import { DropShadow, Lettering, SoftSpot, Speckles, Stroke } from "../parts/shapes";
 import { BACKDROPS, type PrepScene } from "../scene";
 
 const TOWEL = buildRoundedRectPath(10, 8, 380, 324, 16);

@@ -34,7 +34,11 @@ function DesignOption({ design, isSelected, onPress }: DesignOptionProps): React
           <Icon name="checkmark" size={16} color="background" />
         </View>
       )}
-      <Text variant="secondaryStrong" color={isSelected ? "accent" : "textPrimary"}>
+      <Text
+        variant="secondaryStrong"
+        color={isSelected ? "accent" : "textPrimary"}
+        maxFontSizeMultiplier={1.6}
+      >
         {design.name}
       </Text>
     </Touchable>
@@ -57,7 +61,7 @@ export function DesignSheet({
 }: DesignSheetProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { height, fontScale } = useWindowDimensions();
-  const columnCount = fontScale > 1.2 ? 2 : 3;
+  const columnCount = fontScale > 1.1 ? 2 : 3;
 
   function selectDesign(designId: string | null): void {
     onClose();

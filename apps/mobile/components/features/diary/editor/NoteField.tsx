@@ -2,6 +2,7 @@ import { countNoteCharacters, MAXIMUM_NOTE_LENGTH } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "@/components/ui/formatCount";
+import { formatNumber } from "@/components/ui/formatNumber";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
@@ -38,7 +39,7 @@ export function NoteField({ note, isUnstored, onChange, onFocus }: NoteFieldProp
     if (isUnstored) return <FieldError message="We couldn’t keep this in your draft" />;
     return (
       <Text variant="label" color="textSecondary" style={styles.hint}>
-        Not on the picture you share
+        Your note isn’t shared
       </Text>
     );
   }
@@ -58,7 +59,7 @@ export function NoteField({ note, isUnstored, onChange, onFocus }: NoteFieldProp
       <View style={styles.footer}>
         {renderHint()}
         <Text variant="label" color={excessCount > 0 ? "error" : "textSecondary"}>
-          {characterCount}/{MAXIMUM_NOTE_LENGTH}
+          {formatNumber(characterCount)}/{MAXIMUM_NOTE_LENGTH}
         </Text>
       </View>
     </View>

@@ -34,7 +34,7 @@ export function ProblemNotice({ problem, onRetry }: ProblemNoticeProps): ReactNo
     return (
       <ErrorNotice
         message={DENIED_MESSAGES[problem.source]}
-        action={{ label: "Open settings", onPress: () => void openSystemSettings() }}
+        action={{ label: "Open phone settings", onPress: () => void openSystemSettings() }}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { DiaryEntry } from "@halfmoon/engine";
+import { clampValue, type DiaryEntry } from "@halfmoon/engine";
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import {
@@ -22,7 +22,7 @@ const DRAG_THRESHOLD = 8;
 
 function toPercent(x: number, width: number): number {
   "worklet";
-  return Math.min(100, Math.max(0, (100 * x) / width));
+  return clampValue((100 * x) / width, 0, 100);
 }
 
 /** The before photo on the left of a divider that can be dragged, the after photo on its right. */

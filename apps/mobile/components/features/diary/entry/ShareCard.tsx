@@ -1,8 +1,7 @@
 import { type DiaryEntry, getShapeGeometry, PHOTO_SLOTS, type PhotoSlot } from "@halfmoon/engine";
 import type { ReactNode, Ref } from "react";
 import { type LayoutChangeEvent, StyleSheet, View, type ViewInstance } from "react-native";
-import { Circle } from "react-native-svg";
-import { NailFill } from "@/components/drawing/Nail";
+import { HalfMoonLayers } from "@/components/drawing/HalfMoonLayers";
 import { NailSwatch } from "@/components/drawing/NailSwatch";
 import { Text } from "@/components/ui/Text";
 import { SHARE_IMAGE_SIZE } from "@/state/diary/sharing";
@@ -60,8 +59,11 @@ export function ShareCard({
             {getEntryTitle(entry)}
           </Text>
           <NailSwatch geometry={getShapeGeometry("almond", 180)} height={20}>
-            <NailFill fill={lightColors.accent} />
-            <Circle cy={4} r={46} fill={lightColors.accentTint} />
+            <HalfMoonLayers
+              polishHex={lightColors.accent}
+              moonHex={lightColors.accentTint}
+              radius={46}
+            />
           </NailSwatch>
           <Text variant="label" color="accent" allowFontScaling={false}>
             Halfmoon

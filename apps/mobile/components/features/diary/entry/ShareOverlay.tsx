@@ -8,7 +8,7 @@ import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import { useServices } from "@/services/services";
 import { classifyFailure } from "@/state/diary/failures";
 import { shareEntryImage } from "@/state/diary/sharing";
-import { radius, spacing } from "@/theme/tokens";
+import { radius, shadows, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { ShareCard } from "./ShareCard";
 
@@ -84,6 +84,6 @@ const themedStyles = createThemedStyles((colors) => ({
   cardFrame: {
     borderRadius: radius.card,
     overflow: "hidden",
-    boxShadow: "0 6px 20px rgba(40, 24, 20, 0.16)",
+    boxShadow: shadows.raised,
   },
 }));

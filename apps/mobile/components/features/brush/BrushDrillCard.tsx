@@ -1,5 +1,5 @@
-import { BRUSH_STAGES, type BrushDrill, type BrushStage } from "@halfmoon/content";
-import { findIncompleteStage, PASSING_SCORE, type TaskRecords } from "@halfmoon/engine";
+import { BRUSH_STAGES, type BrushDrill, type BrushStage, getBrushTaskId } from "@halfmoon/content";
+import { findIncompleteStage, isTaskComplete, type TaskRecords } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { DrillSwatch } from "@/components/drawing/brush/DrillSwatch";
@@ -11,27 +11,31 @@ import { Touchable } from "@/components/ui/Touchable";
 import { radius, spacing } from "@/theme/tokens";
 import { createThemedStyles, useStyles } from "@/theme/useTheme";
 import { getScoreTone } from "../task/ScoreMark";
-import { getBestScore } from "./drillProgress";
 import { openDrill, STAGE_NAMES } from "./stages";
 
 /** At the default text size. With larger text, the three buttons wrap. */
-const STAGE_MIN_WIDTH = 80;
+const MINIMUM_STAGE_WIDTH = 80;
 
 const UNTRIED_STATUSES = {
   next: { status: "Start", color: "accent" },
   later: { status: "Not tried", color: "textSecondary" },
 } as const;
 
-interface DrillCardProps {
+interface BrushDrillCardProps {
   drill: BrushDrill;
   records: TaskRecords;
 }
 
-function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushStage }): ReactNode {
+function StageButton({
+  drill,
+  stage,
+  records,
+}: BrushDrillCardProps & { stage: BrushStage }): ReactNode {
   const styles = useStyles(themedStyles);
   const { fontScale } = useWindowDimensions();
-  const score = getBestScore(drill.id, stage, records);
-  const isPassed = score !== undefined && score >= PASSING_SCORE;
+  const record = records[getBrushTaskId(drill.id, stage)];
+  const score = record?.bestScore;
+  const isPassed = isTaskComplete(record);
   const isNext = stage === findIncompleteStage(drill.id, records);
   const untried = isNext ? UNTRIED_STATUSES.next : UNTRIED_STATUSES.later;
   const { status, color } =
@@ -42,7 +46,7 @@ function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushS
       onPress={() => openDrill(drill.id, stage)}
       style={[
         styles.stage,
-        { flexBasis: STAGE_MIN_WIDTH * fontScale },
+        { flexBasis: MINIMUM_STAGE_WIDTH * fontScale },
         isPassed && styles.passedStage,
       ]}
     >
@@ -57,7 +61,7 @@ function StageButton({ drill, stage, records }: DrillCardProps & { stage: BrushS
   );
 }
 
-export function DrillCard({ drill, records }: DrillCardProps): ReactNode {
+export function BrushDrillCard({ drill, records }: BrushDrillCardProps): ReactNode {
   const styles = useStyles(themedStyles);
   return (
     <Card style={styles.card}>

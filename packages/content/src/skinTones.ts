@@ -1,0 +1,1 @@
+export const SKIN_TONES = ["fair", "light", "tan", "brown", "deep"] as const;
