@@ -1,4 +1,4 @@
-import { articles, designs } from "@halfmoon/content";
+import { articles, colorRounds, designs } from "@halfmoon/content";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "expo-router/testing-library";
 import {
@@ -57,8 +57,10 @@ test("a database from a newer version asks for an update", async () => {
 test("a render error shows the recovery screen", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   const services = await createOnboardedServices();
+  const taskRefsWithoutReason = JSON.stringify([{ type: "color", id: colorRounds[0].id }]);
   services.database.sqlite.run(
-    "INSERT INTO sessions VALUES ('s', '2026-06-10', 'null', 'pending', NULL)",
+    "INSERT INTO sessions VALUES ('s', '2026-06-10', ?, 'pending', NULL)",
+    [taskRefsWithoutReason],
   );
   await renderApp(services);
   expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
