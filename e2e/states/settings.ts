@@ -1,13 +1,24 @@
+import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { pressButton, setSwitch } from "../support/preview";
 import type { ScreenState } from "../support/screenStates";
 
 const BACKUP_FIXTURE_PATH = "apps/mobile/test/fixtures/backup-v1.zip";
+const PROFILE_RECORDS_PATH = "records/profile.jsonl";
 
 export async function chooseFile(page: Page, file: Parameters<Page["setInputFiles"]>[1]) {
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Choose a file");
   await (await fileChooser).setFiles(file);
+}
+
+/** The fixture stores the dark theme, which a restore would apply to the light screenshots too. */
+function createSystemThemeBackup() {
+  const entries = unzipSync(readFileSync(BACKUP_FIXTURE_PATH));
+  const profile = strFromU8(entries[PROFILE_RECORDS_PATH]).replace('"dark"', '"system"');
+  const buffer = Buffer.from(zipSync({ ...entries, [PROFILE_RECORDS_PATH]: strToU8(profile) }));
+  return { name: "backup.zip", mimeType: "application/zip", buffer };
 }
 
 export function getReminderSwitch(page: Page) {
@@ -111,7 +122,7 @@ export const settingsStates: ScreenState[] = [
     name: "restore-done",
     path: "/restore-backup",
     async prepare(page) {
-      await chooseFile(page, BACKUP_FIXTURE_PATH);
+      await chooseFile(page, createSystemThemeBackup());
       await pressButton(page, "Replace my data");
       await page.getByText("Backup restored").waitFor();
     },

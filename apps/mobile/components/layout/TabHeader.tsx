@@ -6,13 +6,7 @@ import { spacing } from "@/theme/tokens";
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
   return (
     <View style={styles.header}>
-      <Text
-        variant="title"
-        role="heading"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.title}
-      >
+      <Text variant="title" role="heading" style={styles.title}>
         {title}
       </Text>
       {actions}

@@ -39,10 +39,15 @@ function BadgeTile({ badge, columnCount, onOpen }: BadgeTileProps): ReactNode {
         isLocked={isLocked}
         fraction={badge.current / badge.required}
       />
-      <Text variant="label" align="center" style={styles.name}>
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.7} style={styles.name}>
         {badge.name}
       </Text>
-      <Text variant="label" color={isLocked ? "textSecondary" : "success"} align="center">
+      <Text
+        variant="label"
+        color={isLocked ? "textSecondary" : "success"}
+        align="center"
+        maxFontSizeMultiplier={1.7}
+      >
         {detail}
       </Text>
     </Touchable>

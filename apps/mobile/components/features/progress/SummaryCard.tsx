@@ -30,7 +30,7 @@ function LevelRow({ xp }: { xp: number }): ReactNode {
       style={styles.level}
     >
       <ProgressRing fraction={fraction} size={80}>
-        <Text variant={xp < 10_000 ? "subheading" : "bodyStrong"} maxFontSizeMultiplier={1.1}>
+        <Text variant={xp < 10_000 ? "subheading" : "secondaryStrong"} maxFontSizeMultiplier={1.1}>
           {formatNumber(xp)}
         </Text>
         <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.1} style={styles.unit}>
@@ -87,7 +87,7 @@ export function SummaryCard({ progress, practicedDates }: SummaryCardProps): Rea
 
 const styles = StyleSheet.create({
   level: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.lg },
-  levelText: { flexGrow: 1 },
+  levelText: { flexGrow: 1, flexShrink: 1 },
   unit: { marginTop: -spacing.xs },
   weekHeader: {
     flexDirection: "row",
