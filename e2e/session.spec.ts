@@ -11,7 +11,7 @@ test("a first session's XP and streak survive a reload", async ({ page }) => {
   await expect(page.getByText("Session complete", { exact: true })).toBeVisible();
   await pressButton(page, "Done");
   const progressCard = page.getByRole("button", {
-    name: /^Progress: 1-day streak, Novice, (49|50) XP/,
+    name: /^Progress: day streak 1, Novice, (49|50) \/ 300 XP/,
   });
   await expect(progressCard).toBeVisible();
 

@@ -16,10 +16,11 @@ export function LevelCard({ progress }: { progress: Progress }): ReactNode {
   const streak = getCurrentStreak(progress, useToday());
   const { level, nextLevel, fraction } = getXpLevelProgress(progress.xp);
   const xp = formatNumber(progress.xp);
+  const xpText = nextLevel ? `${xp} / ${formatNumber(nextLevel.minimumXp)} XP` : `${xp} XP`;
   const streakColor = streak > 0 ? "warning" : "textSecondary";
   return (
     <TouchableCard
-      label={`Progress: ${formatNumber(streak)}-day streak, ${level.name}, ${xp} XP`}
+      label={`Progress: day streak ${formatNumber(streak)}, ${level.name}, ${xpText}`}
       onPress={() => router.navigate("/progress")}
       style={styles.card}
     >
@@ -40,7 +41,7 @@ export function LevelCard({ progress }: { progress: Progress }): ReactNode {
             maxFontSizeMultiplier={1.5}
             style={styles.text}
           >
-            {nextLevel ? `${xp} / ${formatNumber(nextLevel.minimumXp)} XP` : `${xp} XP`}
+            {xpText}
           </Text>
         </View>
         <ProgressBar fraction={fraction} />

@@ -23,7 +23,7 @@ test("acceptance check 1: onboarding as Novice with Shapes leads to 6 designs, 6
   expect(designs.filter(({ name }) => screen.queryByText(name))).toHaveLength(6);
   expect(articles.filter(({ title }) => screen.queryByText(title))).toHaveLength(6);
   expect(
-    screen.getByRole("button", { name: "Progress: 0-day streak, Novice, 0 XP" }),
+    screen.getByRole("button", { name: "Progress: day streak 0, Novice, 0 / 300 XP" }),
   ).toBeOnTheScreen();
 });
 

@@ -42,7 +42,7 @@ test("acceptance check 10: finishing after a 3-day streak gives streak 4 and the
   await playSession(services);
   await pressControl("Done");
   expect(
-    screen.getByRole("button", { name: "Progress: 4-day streak, Novice, 150 XP" }),
+    screen.getByRole("button", { name: "Progress: day streak 4, Novice, 150 / 300 XP" }),
   ).toBeOnTheScreen();
 });
 
@@ -80,7 +80,7 @@ test("Home offers a refresher once the session is done", async () => {
 describe("dates", () => {
   test("Home shows streak 0 after a missed day", async () => {
     await openHome({ progress: { xp: 0, streak: 5, lastActiveDate: "2026-06-08" } });
-    expect(screen.getByRole("button", { name: /^Progress: 0-day streak/ })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Progress: day streak 0/ })).toBeOnTheScreen();
   });
 
   test("a finish at 20:25 on December 31 counts for December 31", async () => {
