@@ -12,7 +12,8 @@ import {
 } from "./format";
 import { type Manifest, parseManifest } from "./manifest";
 import type { AdvanceProgress } from "./progress";
-import { parseJson, parseRow } from "./rowSchemas";
+import { parseRow } from "./rowSchemas";
+import { parseJson } from "./valueSchemas";
 import { readZipEntry } from "./zip/readZipEntry";
 import { readZipDirectory, type ZipEntry } from "./zip/zipDirectory";
 

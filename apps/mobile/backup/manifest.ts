@@ -1,41 +1,46 @@
-import { z } from "zod/v3";
-import { USER_TABLE_NAMES, type UserTableName } from "@/storage/tables/snapshot";
+import {
+  enums,
+  type Infer,
+  integer,
+  is,
+  literal,
+  record,
+  refine,
+  type,
+  validate,
+} from "superstruct";
+import { USER_TABLE_NAMES } from "@/storage/tables/snapshot";
 import { BackupError } from "./BackupError";
 import { FORMAT_NAME, FORMAT_VERSION } from "./format";
-import { countSchema, parseJson } from "./rowSchemas";
+import { countSchema, instantSchema, parseJson } from "./valueSchemas";
 
 /** The fields that every format version has. */
-const headerSchema = z.object({
-  format: z.literal(FORMAT_NAME),
-  formatVersion: z.number().int().safe(),
-});
+const headerSchema = type({ format: literal(FORMAT_NAME), formatVersion: integer() });
 
-function hasEveryTable(rowCounts: object): rowCounts is Record<UserTableName, number> {
-  return USER_TABLE_NAMES.every((tableName) => tableName in rowCounts);
-}
-
-const manifestSchema = z.object({
-  format: z.literal(FORMAT_NAME),
-  formatVersion: z.literal(FORMAT_VERSION),
-  createdAt: z.string().datetime(),
-  rowCounts: z.record(z.enum(USER_TABLE_NAMES), countSchema).refine(hasEveryTable),
+const manifestSchema = type({
+  format: literal(FORMAT_NAME),
+  formatVersion: literal(FORMAT_VERSION),
+  createdAt: instantSchema,
+  rowCounts: refine(record(enums(USER_TABLE_NAMES), countSchema), "everyTable", (rowCounts) =>
+    USER_TABLE_NAMES.every((tableName) => tableName in rowCounts),
+  ),
   photoCount: countSchema,
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
+export type Manifest = Infer<typeof manifestSchema>;
 
 export function parseManifest(text: string): Manifest {
   const value = parseJson(text);
-  const { data: header } = headerSchema.safeParse(value);
-  if (!header)
+  if (!is(value, headerSchema)) {
     throw new BackupError("notBackup", `The manifest does not name format ${FORMAT_NAME}.`);
-  if (header.formatVersion > FORMAT_VERSION) {
+  }
+  if (value.formatVersion > FORMAT_VERSION) {
     throw new BackupError(
       "newerVersion",
-      `formatVersion ${header.formatVersion} exceeds supported version ${FORMAT_VERSION}.`,
+      `formatVersion ${value.formatVersion} exceeds supported version ${FORMAT_VERSION}.`,
     );
   }
-  const { data: manifest, error } = manifestSchema.safeParse(value);
+  const [error, manifest] = validate(value, manifestSchema);
   if (manifest?.rowCounts.profile !== 1) {
     throw new BackupError("damaged", "The manifest is invalid or counts no profile.", {
       cause: error,

@@ -10,6 +10,11 @@ import type { TableOperation } from "@/storage/repository";
 import type { Tables } from "@/storage/tables";
 import { invalidateScopes, type QueryScope, type ScopedQueryKey } from "./queryClient";
 
+export interface RepositoryQuery<Result> {
+  queryKey: ScopedQueryKey;
+  read: TableOperation<Result>;
+}
+
 export function useRepositoryQuery<Result>(
   queryKey: ScopedQueryKey,
   read: TableOperation<Result>,

@@ -10,7 +10,7 @@ import {
 } from "@halfmoon/engine";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { Tables } from "@/storage/tables";
-import { useRepositoryQuery } from "./repositoryHooks";
+import { type RepositoryQuery, useRepositoryQuery } from "./repositoryHooks";
 import { useToday } from "./today";
 
 export interface Trends {
@@ -36,7 +36,11 @@ async function readTrends(tables: Tables, today: DateKey): Promise<Trends> {
   };
 }
 
+export function createTrendsQuery(today: DateKey): RepositoryQuery<Trends> {
+  return { queryKey: ["attempts", "trends", today], read: (tables) => readTrends(tables, today) };
+}
+
 export function useTrends(): UseQueryResult<Trends> {
-  const today = useToday();
-  return useRepositoryQuery(["attempts", "trends", today], (tables) => readTrends(tables, today));
+  const { queryKey, read } = createTrendsQuery(useToday());
+  return useRepositoryQuery(queryKey, read);
 }

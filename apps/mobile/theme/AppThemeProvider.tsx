@@ -1,4 +1,5 @@
 import type { ThemePreference } from "@halfmoon/engine";
+import { NavigationBar } from "expo-navigation-bar";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useLayoutEffect } from "react";
@@ -35,6 +36,8 @@ export function AppThemeProvider({
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const theme = themes[preference === "system" ? systemScheme : preference];
 
+  const systemBarStyle = theme.scheme === "dark" ? "light" : "dark";
+
   useLayoutEffect(() => {
     applyNativeTheme(preference, theme.colors.background);
   }, [applyNativeTheme, preference, theme]);
@@ -42,7 +45,8 @@ export function AppThemeProvider({
   return (
     <ThemeContext value={theme}>
       <ThemeProvider value={buildNavigationTheme(theme)}>
-        <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         {children}
       </ThemeProvider>
     </ThemeContext>

@@ -20,18 +20,19 @@ export function useTheme(): Theme {
 
 type StyleMap = Parameters<typeof StyleSheet.create>[0];
 
-type ThemedStyles<Styles> = Record<Theme["scheme"], Readonly<Styles>>;
+type ThemedStyles<Styles> = (theme: Theme) => Readonly<Styles>;
 
-/** Builds one style sheet per scheme. Call it at module level. */
+/** Builds the style sheet of a scheme on its first use. Call it at module level. */
 export function createThemedStyles<const Styles extends StyleMap>(
   buildStyles: (colors: ThemeColors) => Styles,
 ): ThemedStyles<Styles> {
-  return {
-    light: StyleSheet.create(buildStyles(lightColors)),
-    dark: StyleSheet.create(buildStyles(darkColors)),
+  const sheets: Partial<Record<Theme["scheme"], Readonly<Styles>>> = {};
+  return ({ scheme, colors }) => {
+    sheets[scheme] ??= StyleSheet.create(buildStyles(colors));
+    return sheets[scheme];
   };
 }
 
-export function useStyles<Styles>(themedStyles: ThemedStyles<Styles>): Readonly<Styles> {
-  return themedStyles[useTheme().scheme];
+export function useStyles<Styles>(getStyles: ThemedStyles<Styles>): Readonly<Styles> {
+  return getStyles(useTheme());
 }

@@ -1,6 +1,5 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
 import type { QueryState } from "@/state/queryClient";
 import { durations, spacing } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -14,13 +13,20 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Fades in late, so that a fast read shows no spinner. */
+/** Appears late, so that a fast read shows no spinner. */
 function LoadingState(): ReactNode {
   const { colors } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), durations.slow);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Animated.View entering={FadeIn.delay(durations.slow)} style={styles.loading}>
-      <ActivityIndicator aria-label="Loading" color={colors.accent} />
-    </Animated.View>
+    isVisible && (
+      <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.loading} />
+    )
   );
 }
 

@@ -1,13 +1,15 @@
+import type { Progress, StarterSet } from "@halfmoon/engine";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { IconButton } from "@/components/ui/IconButton";
+import { usePrefetchedScreens } from "@/state/prefetch";
 import { useStarterSet } from "@/state/profile";
 import { useProgress } from "@/state/progress";
 import { combineQueries } from "@/state/queryClient";
-import { useSession } from "@/state/session";
+import { type SessionDetails, useSession } from "@/state/session";
 import { useLastClockReading, useToday } from "@/state/today";
 import { LevelCard } from "./LevelCard";
 import { SessionCard } from "./SessionCard";
@@ -16,6 +18,23 @@ import { StarterSetSection } from "./StarterSetSection";
 function getGreeting(hour: number): string {
   if (hour < 5 || hour >= 18) return "Good evening";
   return hour < 12 ? "Good morning" : "Good afternoon";
+}
+
+interface HomeContentProps {
+  progress: Progress;
+  sessionDetails: SessionDetails;
+  starterSet: StarterSet;
+}
+
+function HomeContent({ progress, sessionDetails, starterSet }: HomeContentProps): ReactNode {
+  usePrefetchedScreens();
+  return (
+    <>
+      <LevelCard progress={progress} />
+      <SessionCard details={sessionDetails} />
+      <StarterSetSection starterSet={starterSet} />
+    </>
+  );
 }
 
 export function HomeScreen(): ReactNode {
@@ -37,15 +56,7 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen isTab header={<TabHeader title={greeting} actions={actions} />}>
-      <QueryContent query={query}>
-        {({ progress, sessionDetails, starterSet }) => (
-          <>
-            <LevelCard progress={progress} />
-            <SessionCard details={sessionDetails} />
-            <StarterSetSection starterSet={starterSet} />
-          </>
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{(data) => <HomeContent {...data} />}</QueryContent>
     </Screen>
   );
 }

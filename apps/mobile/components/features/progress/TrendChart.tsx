@@ -2,8 +2,8 @@ import type { TaskType } from "@halfmoon/content";
 import { type AccuracyTrend, AREA_SCORE_WINDOW, type DateKey } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { LineChart } from "react-native-chart-kit/v2";
-import { Circle } from "react-native-svg";
+// The package's /v2 entry point would add 200 KB of bytecode for charts that the app does not draw.
+import { LineChart } from "react-native-chart-kit";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
@@ -12,7 +12,11 @@ import { useTheme } from "@/theme/useTheme";
 import { AREA_PRESENTATIONS } from "../task/areas";
 import { describeTrend, formatShortDate } from "./progressText";
 
-const CHART_HEIGHT = 160;
+const PLOT_HEIGHT = 120;
+/** The chart reserves the rest of its height for x-axis labels, which this one does not draw. */
+const PLOT_HEIGHT_FRACTION = 0.75;
+const AXIS_WIDTH = 30;
+const DOT_RADIUS = 5;
 
 interface TrendChartProps<Trend> {
   area: TaskType;
@@ -20,42 +24,56 @@ interface TrendChartProps<Trend> {
   today: DateKey;
 }
 
+/** The chart ends its line one step short of its width, so it is drawn that much wider and clipped. */
+function calculateChartWidth(visibleWidth: number, pointCount: number): number {
+  const lineWidth = visibleWidth - AXIS_WIDTH - DOT_RADIUS;
+  return AXIS_WIDTH + (lineWidth * pointCount) / (pointCount - 1);
+}
+
 function TrendLine({ area, trend, today }: TrendChartProps<AccuracyTrend>): ReactNode {
   const { colors } = useTheme();
   const { size, onLayout } = useLayoutSize();
   const { name, tone } = AREA_PRESENTATIONS[area];
-  const lastIndex = trend.points.length - 1;
+  const scores = trend.points.map(({ score }) => score);
   return (
     <View>
-      <View testID="trend-chart" onLayout={onLayout} style={styles.chart}>
+      <View
+        testID="trend-chart"
+        accessible
+        role="img"
+        aria-label={describeTrend(name, trend, today)}
+        onLayout={onLayout}
+        style={styles.chart}
+      >
         {size && (
           <LineChart
-            accessibilityLabel={describeTrend(name, trend, today)}
-            data={trend.points}
-            xKey="date"
-            yKey="score"
-            yDomain={[0, 100]}
-            width={size.width}
-            height={CHART_HEIGHT}
-            curve="monotone"
-            area
-            labelStrategy="hide"
-            legend={false}
-            showHorizontalGridLines
-            renderDot={({ x, y, color, dataIndex }) =>
-              dataIndex === lastIndex && <Circle cx={x} cy={y} r={5} fill={color} />
-            }
-            theme={{
-              background: colors.surface,
-              plotBackground: colors.surface,
-              grid: colors.border,
-              axis: colors.border,
-              text: colors.textPrimary,
-              mutedText: colors.textSecondary,
-              series: [colors[tone]],
-              typography: {
+            data={{ labels: [], datasets: [{ data: scores }] }}
+            width={calculateChartWidth(size.width, scores.length)}
+            height={PLOT_HEIGHT / PLOT_HEIGHT_FRACTION}
+            fromZero
+            fromNumber={100}
+            segments={2}
+            bezier
+            transparent
+            withVerticalLines={false}
+            hidePointsAtIndex={[...scores.keys()].slice(0, -1)}
+            yLabelsOffset={spacing.sm}
+            style={styles.plot}
+            chartConfig={{
+              color: () => colors[tone],
+              labelColor: () => colors.textSecondary,
+              decimalPlaces: 0,
+              strokeWidth: 2.5,
+              backgroundGradientFrom: colors.surface,
+              backgroundGradientTo: colors.surface,
+              fillShadowGradientFromOpacity: 0.25,
+              fillShadowGradientToOpacity: 0.02,
+              propsForDots: { r: DOT_RADIUS },
+              propsForBackgroundLines: { stroke: colors.border, strokeDasharray: [] },
+              propsForLabels: {
                 fontFamily: fontFamilies.regular,
-                axisLabelSize: typography.label.fontSize,
+                fontSize: typography.label.fontSize,
+                dy: 4,
               },
             }}
           />
@@ -98,12 +116,13 @@ export function TrendChart({
 }
 
 const styles = StyleSheet.create({
-  // The negative margins offset the chart's built-in padding.
-  chart: { height: CHART_HEIGHT, marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+  chart: { height: PLOT_HEIGHT + 2 * spacing.sm, overflow: "hidden", pointerEvents: "none" },
+  // The chart reads `paddingRight` as the width of its y-axis, and applies `paddingTop` twice.
+  plot: { paddingRight: AXIS_WIDTH, paddingTop: spacing.sm, marginTop: -spacing.sm },
   dates: {
     flexDirection: "row",
     justifyContent: "space-between",
-    paddingLeft: spacing.xl + spacing.xs,
+    paddingLeft: AXIS_WIDTH,
   },
   caption: { marginTop: spacing.sm },
   hint: { alignItems: "center", gap: spacing.xs, paddingVertical: spacing.lg },
