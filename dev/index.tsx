@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
 import { App } from "@/App";
 import { loadDemoProfile } from "./demo/loadDemoProfile";
 import { DEMO_PROFILES } from "./demo/profiles";
@@ -7,6 +8,9 @@ import { createPreviewServices } from "./previewServices";
 import { listenForFontScaleChanges } from "./standIns/fontScale";
 
 listenForFontScaleChanges();
+
+// Hides inactive tabs as a phone does. A browser would otherwise keep painting them.
+enableScreens();
 
 const services = createPreviewServices();
 const url = new URL(location.href);

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { DrillSwatch } from "@/components/drawing/brush/DrillSwatch";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Tile } from "@/components/ui/Tile";
@@ -67,7 +68,9 @@ export function BrushDrillCard({ drill, records }: BrushDrillCardProps): ReactNo
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Tile size={72}>
-          <DrillSwatch drill={drill} height={62} />
+          <Deferred>
+            <DrillSwatch drill={drill} height={62} />
+          </Deferred>
         </Tile>
         <View style={styles.fill}>
           <Text variant="subheading" role="heading">

@@ -1,6 +1,7 @@
 import { type ColorMeasure, type ColorRound, getOptionColors } from "@halfmoon/content";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Deferred } from "@/components/ui/Deferred";
 import { Text } from "@/components/ui/Text";
 import { NEUTRAL_BACKGROUND } from "@/theme/colors";
 import { radius, spacing } from "@/theme/tokens";
@@ -55,21 +56,23 @@ export function ColorDiagram({ round }: { round: ColorRound }): ReactNode {
         <Text variant="label" color="textSecondary">
           {caption}
         </Text>
-        <View style={isRow ? styles.rows : styles.columns}>
-          {[...correctOptions, ...wrongOptions].map((option) => (
-            <View key={option.id} style={isRow ? styles.row : styles.column}>
-              <Figure colors={getOptionColors(round, option)} />
-              <Text
-                variant="label"
-                color={option.id === round.correctId ? "success" : "textPrimary"}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={isRow && styles.rowLabel}
-              >
-                {option.label}
-              </Text>
-            </View>
-          ))}
+        <View style={[styles.figures, isRow ? styles.rows : styles.columns]}>
+          <Deferred>
+            {[...correctOptions, ...wrongOptions].map((option) => (
+              <View key={option.id} style={isRow ? styles.row : styles.column}>
+                <Figure colors={getOptionColors(round, option)} />
+                <Text
+                  variant="label"
+                  color={option.id === round.correctId ? "success" : "textPrimary"}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={isRow && styles.rowLabel}
+                >
+                  {option.label}
+                </Text>
+              </View>
+            ))}
+          </Deferred>
         </View>
       </View>
     </ThemeContext>
@@ -83,9 +86,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: NEUTRAL_BACKGROUND,
   },
-  rows: { gap: spacing.xs },
+  // Holds the space of the deferred figures, so that the panel does not grow when they mount.
+  figures: { minHeight: 96 },
+  rows: { gap: spacing.xs, justifyContent: "center" },
   row: { flexDirection: "row-reverse", alignItems: "center", gap: spacing.sm },
   rowLabel: { width: "22%" },
-  columns: { flexDirection: "row", gap: spacing.sm },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   column: { flex: 1, alignItems: "center", gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { type ColorOption, type ColorRound, getOptionColors } from "@halfmoon/content";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { OptionPicture } from "@/components/drawing/color/OptionPicture";
 import { useSkinTone } from "@/state/preferences";
@@ -16,13 +16,34 @@ function getOptionStatus(optionId: string, correctId: string, chosenId?: string)
   return optionId === chosenId ? "wrong" : "other";
 }
 
+interface RoundOptionPictureProps {
+  round: ColorRound;
+  option: ColorOption;
+  isBlendShown: boolean;
+}
+
+const RoundOptionPicture = memo(function RoundOptionPicture({
+  round,
+  option,
+  isBlendShown,
+}: RoundOptionPictureProps): ReactNode {
+  const preferredSkinTone = useSkinTone(round.skinTone);
+  return (
+    <OptionPicture
+      picture={isBlendShown ? "gradient" : round.picture}
+      shape={round.shape}
+      skinTone={round.topic === "skinTone" ? round.skinTone : preferredSkinTone}
+      colors={getOptionColors(round, option)}
+    />
+  );
+});
+
 export function OptionGrid({
   round,
   options,
   chosenId,
   chooseOption,
 }: ChoiceState<ColorOption> & { round: ColorRound }): ReactNode {
-  const preferredSkinTone = useSkinTone(round.skinTone);
   const { height: windowHeight } = useWindowDimensions();
   const isAnswered = chosenId !== undefined;
   const isSingleRow = isAnswered && windowHeight < TWO_ROW_WINDOW_HEIGHT;
@@ -40,11 +61,10 @@ export function OptionGrid({
               isNarrow={isSingleRow}
               onPress={() => chooseOption(option.id)}
             >
-              <OptionPicture
-                picture={isAnswered && round.picture === "blend" ? "gradient" : round.picture}
-                shape={round.shape}
-                skinTone={round.topic === "skinTone" ? round.skinTone : preferredSkinTone}
-                colors={getOptionColors(round, option)}
+              <RoundOptionPicture
+                round={round}
+                option={option}
+                isBlendShown={isAnswered && round.picture === "blend"}
               />
             </OptionCard>
           ))}

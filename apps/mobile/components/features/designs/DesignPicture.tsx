@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { getBackdrop } from "@/components/drawing/design/backdrop";
 import { DesignDrawing } from "@/components/drawing/design/DesignDrawing";
+import { Deferred } from "@/components/ui/Deferred";
 import { useSkinTone } from "@/state/preferences";
 import { radius } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -21,7 +22,9 @@ export function DesignPicture({ design, label, style }: DesignPictureProps): Rea
   const { backgroundColor, discColor } = getBackdrop(design, useTheme());
   return (
     <View style={[styles.picture, { backgroundColor }, style]}>
-      <DesignDrawing design={design} skinTone={skinTone} discColor={discColor} label={label} />
+      <Deferred>
+        <DesignDrawing design={design} skinTone={skinTone} discColor={discColor} label={label} />
+      </Deferred>
     </View>
   );
 }

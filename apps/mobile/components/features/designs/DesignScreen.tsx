@@ -1,7 +1,8 @@
 import type { Design } from "@halfmoon/content";
 import { router } from "expo-router";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
+import { Deferred } from "@/components/ui/Deferred";
 import { DrillLinks } from "../brush/DrillLinks";
 import { DesignDiaryEntries } from "../diary/DesignDiaryEntries";
 import { DesignFrame } from "./DesignFrame";
@@ -10,8 +11,6 @@ import { DesignOverview } from "./DesignOverview";
 import { DesignSteps } from "./DesignSteps";
 
 export function DesignScreen({ design }: { design: Design }): ReactNode {
-  // The sections below the fold hold most of the drawings, so they follow the first frame.
-  const areSectionsShown = useDeferredValue(true, false);
   return (
     <DesignFrame
       design={design}
@@ -24,14 +23,12 @@ export function DesignScreen({ design }: { design: Design }): ReactNode {
       }
     >
       <DesignOverview design={design} />
-      {areSectionsShown && (
-        <>
-          <DesignMaterials design={design} />
-          <DesignSteps design={design} />
-          <DrillLinks drillIds={design.drillIds ?? []} />
-          <DesignDiaryEntries designId={design.id} />
-        </>
-      )}
+      <Deferred>
+        <DesignMaterials design={design} />
+        <DesignSteps design={design} />
+        <DrillLinks drillIds={design.drillIds ?? []} />
+        <DesignDiaryEntries designId={design.id} />
+      </Deferred>
     </DesignFrame>
   );
 }

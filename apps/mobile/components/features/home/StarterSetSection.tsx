@@ -3,6 +3,7 @@ import type { StarterSet } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { formatCount } from "@/components/ui/formatCount";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { spacing } from "@/theme/tokens";
@@ -25,12 +26,14 @@ export function StarterSetSection({ starterSet }: { starterSet: StarterSet }): R
         style={styles.carousel}
         contentContainerStyle={styles.carouselContent}
       />
-      <SectionHeader title="Tips to start with" detail={formatCount(articles.length, "tip")} />
-      <Card variant="list">
-        {articles.map((article) => (
-          <ArticleRow key={article.id} article={article} />
-        ))}
-      </Card>
+      <Deferred>
+        <SectionHeader title="Tips to start with" detail={formatCount(articles.length, "tip")} />
+        <Card variant="list">
+          {articles.map((article) => (
+            <ArticleRow key={article.id} article={article} />
+          ))}
+        </Card>
+      </Deferred>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { KitItem } from "@halfmoon/content";
 import { memo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { KitItemPicture } from "@/components/drawing/kit/KitItemPicture";
+import { Deferred } from "@/components/ui/Deferred";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -42,7 +43,9 @@ const KitItemTile = memo(function KitItemTile({
       style={[styles.tile, isTextLarge && styles.wideTile]}
     >
       <View style={[styles.picture, isOwned && styles.ownedPicture]}>
-        <KitItemPicture item={item} />
+        <Deferred>
+          <KitItemPicture item={item} />
+        </Deferred>
       </View>
       <View style={[styles.mark, isOwned && styles.ownedMark]}>
         <Icon

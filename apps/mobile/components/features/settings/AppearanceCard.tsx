@@ -2,6 +2,7 @@ import type { Profile } from "@halfmoon/engine";
 import type { ReactNode } from "react";
 import { SKIN_PALETTES } from "@/components/drawing/skinTones";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { Divider } from "@/components/ui/Divider";
 import { ListRow } from "@/components/ui/ListRow";
 import { SkinTonePicker } from "@/components/ui/SkinTonePicker";
@@ -26,11 +27,13 @@ export function AppearanceCard({ profile }: { profile: Profile }): ReactNode {
           )
         }
       />
-      <SkinTonePreview skinTone={skinTone} />
-      <SkinTonePicker
-        value={skinTone}
-        onChange={(value) => updateProfile.mutate({ skinTone: value })}
-      />
+      <Deferred>
+        <SkinTonePreview skinTone={skinTone} />
+        <SkinTonePicker
+          value={skinTone}
+          onChange={(value) => updateProfile.mutate({ skinTone: value })}
+        />
+      </Deferred>
     </Card>
   );
 }

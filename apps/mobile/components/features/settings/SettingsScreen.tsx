@@ -4,6 +4,7 @@ import { QueryContent } from "@/components/layout/QueryContent";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { IconTile } from "@/components/ui/Tile";
@@ -24,16 +25,18 @@ export function SettingsScreen(): ReactNode {
               <ReminderCard profile={profile} />
               <SectionHeader title="Appearance" />
               <AppearanceCard profile={profile} />
-              <SectionHeader title="Your data" />
-              <DataCard />
-              <Card variant="list">
-                <ListRow
-                  title="About Halfmoon"
-                  subtitle="Safety and privacy"
-                  leading={<IconTile icon="information-circle-outline" tone="secondaryAccent" />}
-                  onPress={() => router.navigate("/about")}
-                />
-              </Card>
+              <Deferred>
+                <SectionHeader title="Your data" />
+                <DataCard />
+                <Card variant="list">
+                  <ListRow
+                    title="About Halfmoon"
+                    subtitle="Safety and privacy"
+                    leading={<IconTile icon="information-circle-outline" tone="secondaryAccent" />}
+                    onPress={() => router.navigate("/about")}
+                  />
+                </Card>
+              </Deferred>
             </>
           )
         }

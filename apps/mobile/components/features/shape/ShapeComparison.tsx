@@ -14,6 +14,7 @@ import { Circle, G, Path, Text as SvgText } from "react-native-svg";
 import { Drawing } from "@/components/drawing/Drawing";
 import { Finger } from "@/components/drawing/Finger";
 import { Nail, NailFill } from "@/components/drawing/Nail";
+import { Deferred } from "@/components/ui/Deferred";
 import { Tag } from "@/components/ui/Tag";
 import { useSkinTone } from "@/state/preferences";
 import { lightColors } from "@/theme/colors";
@@ -98,46 +99,48 @@ export function ShapeComparison({
           />
         )}
       </Drawing>
-      <Animated.View entering={FadeIn.duration(durations.slow)} style={StyleSheet.absoluteFill}>
-        <Drawing viewBox={viewBox}>
-          <Path
-            d={buildNailOutline(geometry) + idealOutline}
-            fillRule="evenodd"
-            fill={colors.error}
-            fillOpacity={0.3}
-          />
-          <Path d={idealOutline} {...idealCasing} />
-          <Path testID="ideal-outline" d={idealOutline} {...idealLine} />
-          {hasApex && (
-            <G transform={`translate(0 ${-getApexDistance(task.target)})`}>
-              <Circle r={APEX_RING_RADIUS} {...idealCasing} />
-              <Circle r={APEX_RING_RADIUS} {...idealLine} />
-            </G>
-          )}
-          {markedParameters.map((parameter, index) => {
-            const { x, y } = getMarkerCenter(parameter, values, task.target);
-            return (
-              <G key={parameter} transform={`translate(${x} ${y})`}>
-                <Circle
-                  r={MARKER_RADIUS}
-                  fill={lightColors.error}
-                  stroke="#ffffff"
-                  strokeWidth={1.2}
-                />
-                <SvgText
-                  y={5}
-                  textAnchor="middle"
-                  fontSize={15}
-                  fontFamily={fontFamilies.bold}
-                  fill="#ffffff"
-                >
-                  {String(index + 1)}
-                </SvgText>
+      <Deferred>
+        <Animated.View entering={FadeIn.duration(durations.slow)} style={StyleSheet.absoluteFill}>
+          <Drawing viewBox={viewBox}>
+            <Path
+              d={buildNailOutline(geometry) + idealOutline}
+              fillRule="evenodd"
+              fill={colors.error}
+              fillOpacity={0.3}
+            />
+            <Path d={idealOutline} {...idealCasing} />
+            <Path testID="ideal-outline" d={idealOutline} {...idealLine} />
+            {hasApex && (
+              <G transform={`translate(0 ${-getApexDistance(task.target)})`}>
+                <Circle r={APEX_RING_RADIUS} {...idealCasing} />
+                <Circle r={APEX_RING_RADIUS} {...idealLine} />
               </G>
-            );
-          })}
-        </Drawing>
-      </Animated.View>
+            )}
+            {markedParameters.map((parameter, index) => {
+              const { x, y } = getMarkerCenter(parameter, values, task.target);
+              return (
+                <G key={parameter} transform={`translate(${x} ${y})`}>
+                  <Circle
+                    r={MARKER_RADIUS}
+                    fill={lightColors.error}
+                    stroke="#ffffff"
+                    strokeWidth={1.2}
+                  />
+                  <SvgText
+                    y={5}
+                    textAnchor="middle"
+                    fontSize={15}
+                    fontFamily={fontFamilies.bold}
+                    fill="#ffffff"
+                  >
+                    {String(index + 1)}
+                  </SvgText>
+                </G>
+              );
+            })}
+          </Drawing>
+        </Animated.View>
+      </Deferred>
       <View aria-hidden style={styles.legend}>
         <Tag label="Ideal" tone="success" icon="ellipsis-horizontal" />
       </View>

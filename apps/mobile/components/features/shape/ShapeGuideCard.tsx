@@ -2,6 +2,7 @@ import { type ShapeGuide, shapeGuides } from "@halfmoon/content";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radius, spacing } from "@/theme/tokens";
@@ -29,7 +30,9 @@ export function ShapeGuideCard(): ReactNode {
             onPress={() => setSelectedGuide(guide)}
             style={[styles.shape, guide === selectedGuide && styles.selectedShape]}
           >
-            <ShapePicture shape={guide.shape} />
+            <Deferred>
+              <ShapePicture shape={guide.shape} />
+            </Deferred>
           </Touchable>
         ))}
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { Card } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/tokens";
@@ -34,18 +35,20 @@ export function ArticleScreen({ article }: { article: Article }): ReactNode {
       <View style={styles.body}>
         <ArticleBody markdown={article.bodyMarkdown} />
       </View>
-      <SectionHeader title="Practice it" />
-      <Card variant="list">
-        <PracticeRow practice={article.practice} />
-      </Card>
-      {nextArticle && (
-        <>
-          <SectionHeader title="Read next" />
-          <Card variant="list">
-            <ArticleRow article={nextArticle} />
-          </Card>
-        </>
-      )}
+      <Deferred>
+        <SectionHeader title="Practice it" />
+        <Card variant="list">
+          <PracticeRow practice={article.practice} />
+        </Card>
+        {nextArticle && (
+          <>
+            <SectionHeader title="Read next" />
+            <Card variant="list">
+              <ArticleRow article={nextArticle} />
+            </Card>
+          </>
+        )}
+      </Deferred>
     </Screen>
   );
 }

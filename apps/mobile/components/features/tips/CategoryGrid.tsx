@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CategoryPicture } from "@/components/drawing/tips/CategoryPicture";
 import { TouchableCard } from "@/components/ui/Card";
+import { Deferred } from "@/components/ui/Deferred";
 import { formatCount } from "@/components/ui/formatCount";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
@@ -22,7 +23,9 @@ function CategoryCard({ category }: { category: ArticleCategory }): ReactNode {
       style={styles.card}
     >
       <View style={[styles.picture, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <CategoryPicture category={category} />
+        <Deferred>
+          <CategoryPicture category={category} />
+        </Deferred>
       </View>
       <View style={styles.text}>
         <Text variant="bodyStrong">{name}</Text>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { ColorThumbnail } from "@/components/drawing/color/ColorThumbnail";
 import { NailFill } from "@/components/drawing/Nail";
 import { NailSwatch } from "@/components/drawing/NailSwatch";
+import { Deferred } from "@/components/ui/Deferred";
 import { Tile } from "@/components/ui/Tile";
 import { MistakeThumbnail } from "../mistake/MistakeThumbnail";
 import { PrepThumbnail } from "../prep/PrepThumbnail";
@@ -33,7 +34,9 @@ function TaskPicture({ typedTask: { type, task } }: { typedTask: TypedTask }): R
 export function TaskThumbnail({ typedTask }: { typedTask: TypedTask }): ReactNode {
   return (
     <Tile size={TILE_SIZE}>
-      <TaskPicture typedTask={typedTask} />
+      <Deferred>
+        <TaskPicture typedTask={typedTask} />
+      </Deferred>
     </Tile>
   );
 }
