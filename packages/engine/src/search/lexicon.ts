@@ -10,6 +10,8 @@ export interface Lexicon {
   replacements: Map<string, string[]>;
   /** Correctly spelled words that no keyword uses. */
   ordinaryWords: Set<string>;
+  /** Words that health signs depend on, corrected below the general length limits. */
+  shortKeywords: string[];
   /** Maps each keyword word to its stem. */
   stemsByWord: Map<string, string>;
   stems: Set<string>;
@@ -21,7 +23,8 @@ export interface Lexicon {
 
 /** Returns a lexicon of the general vocabulary. `registerWord` adds the keyword words. */
 export function createLexicon(): Lexicon {
-  const { stopWords, unstemmedWords, spellingVariants, ordinaryWords } = searchVocabulary;
+  const { stopWords, unstemmedWords, spellingVariants, ordinaryWords, synonymGroups } =
+    searchVocabulary;
   return {
     stopWords: new Set(stopWords),
     unstemmedWords: new Set(unstemmedWords),
@@ -31,6 +34,7 @@ export function createLexicon(): Lexicon {
       ),
     ),
     ordinaryWords: new Set(ordinaryWords.join(" ").split(" ")),
+    shortKeywords: synonymGroups["#shortKeyword"] ?? [],
     stemsByWord: new Map(),
     stems: new Set(),
     wordsByPrefix: new Map(),

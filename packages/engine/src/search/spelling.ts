@@ -2,10 +2,12 @@ import { distance } from "fastest-levenshtein";
 import { getStem, isSearchWord, type Lexicon, listSimilarWords } from "./lexicon.ts";
 
 const MINIMUM_PREFIX_LENGTH = 3;
+const MINIMUM_SHORT_KEYWORD_TYPO_LENGTH = 3;
 const MINIMUM_SWAP_LENGTH = 4;
 const MINIMUM_STEM_TYPO_LENGTH = 4;
 const MINIMUM_ONE_TYPO_LENGTH = 5;
 const MINIMUM_DROPPED_LETTER_LENGTH = 7;
+const MINIMUM_VARIANT_TYPO_LENGTH = 7;
 const MINIMUM_INITIAL_TYPO_LENGTH = 6;
 const MINIMUM_TWO_TYPO_LENGTH = 8;
 const MINIMUM_JOINED_WORD_LENGTH = 3;
@@ -40,6 +42,10 @@ function findDroppedLetterWord(lexicon: Lexicon, word: string): string | undefin
   if (root === word || word.length < MINIMUM_DROPPED_LETTER_LENGTH) return undefined;
   for (let index = root.length; index >= 0; index--) {
     for (const letter of ALPHABET) {
+      // An unstemmed keyword such as "yellowing" differs in meaning from its base word.
+      const restoredWord = word.slice(0, index) + letter + word.slice(index);
+      if (lexicon.unstemmedWords.has(restoredWord)) return restoredWord;
+
       const baseWord = findBaseWord(lexicon, root.slice(0, index) + letter + root.slice(index));
       if (baseWord !== undefined) return baseWord;
     }
@@ -48,20 +54,41 @@ function findDroppedLetterWord(lexicon: Lexicon, word: string): string | undefin
 }
 
 /** Levenshtein distance counts two swapped letters as two edits, so swaps are tried directly. */
+function listLetterSwaps(word: string): string[] {
+  return [...word.slice(1)].map(
+    (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
 function findSwappedWord(lexicon: Lexicon, word: string): string | undefined {
   if (word.length < MINIMUM_SWAP_LENGTH) return undefined;
-  for (let index = 0; index < word.length - 1; index++) {
-    const swapped =
-      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
-    if (isSearchWord(lexicon, swapped)) return swapped;
-  }
-  return undefined;
+  return listLetterSwaps(word).find((swapped) => isSearchWord(lexicon, swapped));
 }
 
 function isWithinDistance(first: string, second: string, maximumDistance: number): boolean {
   return (
     Math.abs(first.length - second.length) <= maximumDistance &&
     distance(first, second) <= maximumDistance
+  );
+}
+
+/** Returns whether `word` is one edit from `candidate` and has the same first letter. */
+function hasOneTypo(word: string, candidate: string): boolean {
+  return word[0] === candidate[0] && isWithinDistance(word, candidate, 1);
+}
+
+/** Repairs one typo in a spelling variant, as in "sweling" for "swelling". */
+function findMistypedVariant(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MINIMUM_VARIANT_TYPO_LENGTH) return undefined;
+  return [...lexicon.replacements.keys()].find((variant) => hasOneTypo(word, variant));
+}
+
+/** Repairs one typo in a word of `#shortKeyword`, as in "eey" or "blak". */
+function findShortKeyword(lexicon: Lexicon, word: string): string | undefined {
+  if (word.length < MINIMUM_SHORT_KEYWORD_TYPO_LENGTH) return undefined;
+  const swaps = listLetterSwaps(word);
+  return lexicon.shortKeywords.find(
+    (keyword) => swaps.includes(keyword) || hasOneTypo(word, keyword),
   );
 }
 
@@ -119,9 +146,11 @@ export function correctSpelling(lexicon: Lexicon, word: string, isUnfinished: bo
   const likelyWord =
     (isUnfinished ? findShortestCompletion(lexicon, word) : undefined) ??
     findRepairedWord(lexicon, word) ??
+    findMistypedVariant(lexicon, word) ??
     findDroppedLetterWord(lexicon, word) ??
     findSwappedWord(lexicon, word) ??
-    findOneTypoWord(lexicon, word);
+    findOneTypoWord(lexicon, word) ??
+    findShortKeyword(lexicon, word);
   if (likelyWord !== undefined) return [likelyWord];
 
   return (

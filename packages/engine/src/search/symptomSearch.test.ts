@@ -23,6 +23,10 @@ describe("normalization", () => {
     ["a missing letter before an inflection", "streking again", "streakyColor"],
     ["a missing first letter", "gel hrinking back", "gelShrinkage"],
     ["swapped letters", "lifitng again", "liftingAtCuticle"],
+    ["swapped letters in a short keyword", "gel in my eey", "eyeExposure"],
+    ["a missing letter in a short keyword", "blak line on my nail", "darkNailStreak"],
+    ["a typo in a spelling variant", "lips swrlling up", "severeAllergicReaction"],
+    ["a typo in an unstemmed word", "top coat yelowing", "coatingDiscoloration"],
     ["a wrong first letter", "vubbles again", "airBubbles"],
     ["two typos in a long word", "dissinfekt them", "toolDisinfection"],
     ["stretched letters", "itchyyyy", "allergicReaction"],
@@ -34,6 +38,10 @@ describe("normalization", () => {
 
   test("does not correct an ordinary word into a sign", () => {
     expect(searchIds("switch pitch witch")).toEqual([]);
+  });
+
+  test("does not correct an ordinary word into a short keyword", () => {
+    expect(searchIds("sure rush inch")).toEqual([]);
   });
 
   test("counts a repeated word once", () => {
