@@ -15,7 +15,7 @@ for (const { type, name, taskCount } of TRAINERS) {
     test.slow();
     const tasks = getTasksOfType(type);
     await openApp(page, "/train");
-    await pressButton(page, `${name}, 0 of ${taskCount} complete`);
+    await pressButton(page, new RegExp(`^${name}, .* 0 of ${taskCount} complete$`));
     await page.getByRole("button", { name: tasks[0].task.title }).click();
     for (const typedTask of tasks) {
       await answerTask(page, typedTask);

@@ -24,7 +24,7 @@ export const progressStates: ScreenState[] = [
     prepare: async (page) => {
       await pressButton(page, "Marigold");
       await pressButton(page, "Close");
-      await pressButton(page, /^Progress:.* 10 XP/);
+      await pressButton(page, /^Progress:.* 10 \/ 300 XP/);
       await page.getByRole("radio", { name: "Color, 100%" }).click();
     },
   },

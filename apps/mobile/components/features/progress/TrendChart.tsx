@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 // The package's /v2 entry point would add 200 KB of bytecode for charts that the app does not draw.
 import { LineChart } from "react-native-chart-kit";
+import { Circle } from "react-native-svg";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
@@ -56,7 +57,15 @@ function TrendLine({ area, trend, today }: TrendChartProps<AccuracyTrend>): Reac
             bezier
             transparent
             withVerticalLines={false}
-            hidePointsAtIndex={[...scores.keys()].slice(0, -1)}
+            withDots={false}
+            decorator={() => (
+              <Circle
+                cx={size.width - DOT_RADIUS}
+                cy={spacing.sm + PLOT_HEIGHT * (1 - trend.latest.score / 100)}
+                r={DOT_RADIUS}
+                fill={colors[tone]}
+              />
+            )}
             yLabelsOffset={spacing.sm}
             style={styles.plot}
             chartConfig={{
@@ -68,7 +77,7 @@ function TrendLine({ area, trend, today }: TrendChartProps<AccuracyTrend>): Reac
               backgroundGradientTo: colors.surface,
               fillShadowGradientFromOpacity: 0.25,
               fillShadowGradientToOpacity: 0.02,
-              propsForDots: { r: DOT_RADIUS },
+
               propsForBackgroundLines: { stroke: colors.border, strokeDasharray: [] },
               propsForLabels: {
                 fontFamily: fontFamilies.regular,

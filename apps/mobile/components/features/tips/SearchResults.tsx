@@ -12,6 +12,8 @@ import { searchTips, type TipResults } from "./searchTips";
 import { URGENCY_PRESENTATIONS } from "./urgencies";
 
 const NO_MATCH_TITLE = "No match — try other words";
+const HEALTH_REMINDER =
+  "For pain, itching, swelling or a change in the nail itself, stop and ask a doctor. For trouble breathing or product in an eye, get help now.";
 
 function describeResults({ symptoms: [bestSymptom], articles }: TipResults): string {
   if (bestSymptom?.help) {
@@ -35,7 +37,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
           tone="accent"
           icon="search-outline"
           title={NO_MATCH_TITLE}
-          message="Say what you see or feel, and where. For pain or a skin change, ask a doctor."
+          message={`Say what you see or feel, and where. ${HEALTH_REMINDER}`}
         />
         <CategoryGrid />
       </>
@@ -44,6 +46,10 @@ export function SearchResults({ query }: { query: string }): ReactNode {
   return (
     <>
       {bestSymptom && <SymptomCard symptom={bestSymptom} />}
+      {/* Keywords can miss a health sign in unusual words, so no result may read as an all-clear. */}
+      {!bestSymptom?.isHealthRisk && (
+        <Notice tone="warning" icon="medkit-outline" message={HEALTH_REMINDER} />
+      )}
       {otherSymptoms.length > 0 && <SectionHeader title="It could also be" />}
       {otherSymptoms.map((symptom) => (
         <ExpandableSymptomCard key={symptom.id} symptom={symptom} />

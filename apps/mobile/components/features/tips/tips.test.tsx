@@ -32,6 +32,11 @@ describe("search", () => {
     expect(screen.getByRole("button", { name: "Prep, 7 articles" })).toBeOnTheScreen();
   });
 
+  test("a technique result still says when to get medical help", async () => {
+    await typeQuery("lifts near cuticle");
+    expect(screen.getByText(/stop and ask a doctor/)).toBeOnTheScreen();
+  });
+
   test("shows neither results nor the no-match message after clearing the query", async () => {
     await pressControl("Still sticky");
     await pressControl("Clear search");

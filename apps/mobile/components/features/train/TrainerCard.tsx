@@ -25,7 +25,7 @@ export function TrainerCard({
 }: TrainerCardProps): ReactNode {
   const progressText = `${completeCount} of ${totalCount}`;
   return (
-    <TouchableCard label={`${name}, ${progressText} complete`} onPress={onPress}>
+    <TouchableCard label={`${name}, ${description}, ${progressText} complete`} onPress={onPress}>
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} size={52} />
         <View style={styles.fill}>

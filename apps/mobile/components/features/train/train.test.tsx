@@ -7,7 +7,7 @@ const [firstRound, secondRound] = colorRounds;
 
 async function answerFirstColorRound() {
   await renderApp(await createOnboardedServices(), "/train");
-  await pressControl("Color, 0 of 40 complete");
+  await pressControl(/^Color, .* 0 of 40 complete$/);
   await pressControl(new RegExp(`^${firstRound.title}`));
   await answerCorrectly(firstRound.id);
 }
