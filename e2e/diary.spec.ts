@@ -28,6 +28,7 @@ test("saves, edits, shares and deletes an entry across reloads", async ({ page }
     await addPhoto(page, "After");
     await pressButton(page, "Save");
     await expect(entryCard).toContainText("First try");
+    await expect(page).toHaveURL("/diary");
     await page.reload();
     await expect(entryCard.locator("img")).toHaveCount(2);
   });
@@ -38,6 +39,7 @@ test("saves, edits, shares and deletes an entry across reloads", async ({ page }
     await getNoteField(page).fill("Second try");
     await pressButton(page, "Save");
     await expect(page.getByRole("slider")).toBeVisible();
+    await expect(page).not.toHaveURL(/\/edit/);
     await page.reload();
     await expect(page.getByText("Second try")).toBeVisible();
     const photo = page.getByRole("slider").locator("img").first();

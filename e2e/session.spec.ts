@@ -15,6 +15,8 @@ test("a first session's XP and streak survive a reload", async ({ page }) => {
   });
   await expect(progressCard).toBeVisible();
 
+  // The browser's history follows a Back asynchronously.
+  await expect(page).toHaveURL("/");
   await page.reload();
   await expect(progressCard).toBeVisible();
 });

@@ -57,6 +57,7 @@ test("keeps the reminder time across a restart", async ({ page }) => {
   await page.locator("input[type=time]").fill("08:30");
   await pressButton(page, "Save time");
   await expect(page.getByText("Save time")).toBeHidden();
+  await expect(page.getByText(/8:30/)).toBeVisible();
   await page.reload();
   await expect(page.getByText(/Around 8:30\sAM/)).toBeVisible();
 });
